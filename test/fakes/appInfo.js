@@ -1,0 +1,5 @@
+import packageManifest from '@/package.json';
+
+export function createFakeAppInfo() {
+	return { version: packageManifest.version };
+}

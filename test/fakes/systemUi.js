@@ -1,0 +1,9 @@
+export function createFakeSystemUi() {
+	const systemUi = {
+		appliedTheme: null,
+		async applyTheme(theme) {
+			systemUi.appliedTheme = theme;
+		},
+	};
+	return systemUi;
+}
