@@ -1,0 +1,53 @@
+const PRECISIONS = ['year', 'month', 'day'];
+
+function padNumber(value, digitCount) {
+	return String(value).padStart(digitCount, '0');
+}
+
+/**
+ * Returns the calendar date of an instant in the device's time zone.
+ * @param {Date} date
+ * @returns {string} `YYYY-MM-DD`.
+ */
+export function toCalendarDate(date) {
+	const year = padNumber(date.getFullYear(), 4);
+	return `${year}-${padNumber(date.getMonth() + 1, 2)}-${padNumber(date.getDate(), 2)}`;
+}
+
+/**
+ * Returns the wall-clock time of an instant in the device's time zone.
+ * @param {Date} date
+ * @returns {string} `HH:mm`.
+ */
+export function toClockTime(date) {
+	return `${padNumber(date.getHours(), 2)}:${padNumber(date.getMinutes(), 2)}`;
+}
+
+/**
+ * Returns the precision of an exact or approximate date.
+ * @param {string} value `YYYY`, `YYYY-MM` or `YYYY-MM-DD`.
+ * @returns {'year' | 'month' | 'day'}
+ */
+export function getDatePrecision(value) {
+	return PRECISIONS[value.split('-').length - 1];
+}
+
+/**
+ * Returns the first day of the period that a date covers. An exact date is returned unchanged.
+ * @param {string} value `YYYY`, `YYYY-MM` or `YYYY-MM-DD`.
+ * @returns {string} `YYYY-MM-DD`.
+ */
+export function getPeriodStart(value) {
+	const [year, month = '01', day = '01'] = value.split('-');
+	return `${year}-${month}-${day}`;
+}
+
+/**
+ * Tests whether a pending treatment's scheduled date has passed. One due today is not overdue.
+ * @param {{ status: string, scheduledDate: string | null }} treatment
+ * @param {string} today `YYYY-MM-DD`.
+ * @returns {boolean}
+ */
+export function isOverdue({ status, scheduledDate }, today) {
+	return status === 'pending' && scheduledDate !== null && scheduledDate < today;
+}
