@@ -1,0 +1,19 @@
+const withAndroidSourceFile = require('./withAndroidSourceFile');
+
+const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools">
+    <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
+</manifest>
+`;
+
+/**
+ * Removes the INTERNET permission from release builds.
+ *
+ * `android.blockedPermissions` would also remove it from debug builds, which load from Metro.
+ */
+module.exports = function withOfflineAndroidRelease(config) {
+	return withAndroidSourceFile(config, {
+		relativePath: 'release/AndroidManifest.xml',
+		contents: RELEASE_MANIFEST,
+	});
+};
