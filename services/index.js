@@ -3,6 +3,7 @@ import { createAppStateService } from '@/services/appState';
 import { createBiometricsService } from '@/services/biometrics';
 import { createCalendarService } from '@/services/calendar';
 import { createClockService } from '@/services/clock';
+import { createDatabaseService } from '@/services/database';
 import { createDirectoryPickerService } from '@/services/directoryPicker';
 import { createDocumentPickerService } from '@/services/documentPicker';
 import { createFilesService } from '@/services/files';
@@ -26,6 +27,7 @@ export function createDeviceServices() {
 		biometrics: createBiometricsService(),
 		calendar: createCalendarService(),
 		clock: createClockService(),
+		database: createDatabaseService(),
 		directoryPicker: createDirectoryPickerService(),
 		documentPicker: createDocumentPickerService(),
 		files: createFilesService(),

@@ -3,6 +3,7 @@ import { createFakeAppState } from '@/test/fakes/appState';
 import { createFakeBiometrics } from '@/test/fakes/biometrics';
 import { createFakeCalendar } from '@/test/fakes/calendar';
 import { createFakeClock } from '@/test/fakes/clock';
+import { createFakeDatabase } from '@/test/fakes/database';
 import { createFakeDirectoryPicker } from '@/test/fakes/directoryPicker';
 import { createFakeDocumentPicker } from '@/test/fakes/documentPicker';
 import { createFakeFiles } from '@/test/fakes/files';
@@ -33,6 +34,7 @@ export function createFakeServices(overrides = {}) {
 		biometrics: createFakeBiometrics(),
 		calendar: createFakeCalendar(),
 		clock: createFakeClock(),
+		database: createFakeDatabase(),
 		directoryPicker: createFakeDirectoryPicker(files),
 		documentPicker: createFakeDocumentPicker(files),
 		files,
