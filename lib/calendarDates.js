@@ -1,3 +1,6 @@
+import { addMonths } from 'date-fns/addMonths';
+import { parseISO } from 'date-fns/parseISO';
+
 const PRECISIONS = ['year', 'month', 'day'];
 
 function padNumber(value, digitCount) {
@@ -50,4 +53,25 @@ export function getPeriodStart(value) {
  */
 export function isOverdue({ status, scheduledDate }, today) {
 	return status === 'pending' && scheduledDate !== null && scheduledDate < today;
+}
+
+/**
+ * Shortens a date to a precision, or extends it to the start of its period.
+ * @param {string} value `YYYY`, `YYYY-MM` or `YYYY-MM-DD`.
+ * @param {'year' | 'month' | 'day'} precision
+ * @returns {string}
+ */
+export function setDatePrecision(value, precision) {
+	const partCount = PRECISIONS.indexOf(precision) + 1;
+	return getPeriodStart(value).split('-').slice(0, partCount).join('-');
+}
+
+/**
+ * Adds months to the start of a date's period. A day that the month lacks becomes its last day.
+ * @param {string} value `YYYY`, `YYYY-MM` or `YYYY-MM-DD`.
+ * @param {number} monthCount May be negative.
+ * @returns {string} `YYYY-MM-DD`.
+ */
+export function addCalendarMonths(value, monthCount) {
+	return toCalendarDate(addMonths(parseISO(getPeriodStart(value)), monthCount));
 }
