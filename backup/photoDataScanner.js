@@ -29,6 +29,7 @@ export function createPhotoDataScanner() {
 	let remainder = new Uint8Array(0);
 	let remainderLength = 0;
 	let chunkOffset = 0;
+	let closedPhotoBytes = 0;
 	let isFirstByteEscaped = false;
 	let isInString = false;
 	let photoStart = null;
@@ -72,6 +73,7 @@ export function createPhotoDataScanner() {
 			} else {
 				appendToRemainder(encoder.encode(`"${photoRanges.length}"`));
 				photoRanges.push({ start: photoStart, end: chunkOffset + index });
+				closedPhotoBytes += chunkOffset + index - photoStart;
 				photoStart = null;
 				mayBePhotoKey = false;
 				copyStart = index + 1;
@@ -88,7 +90,11 @@ export function createPhotoDataScanner() {
 		scanChunk,
 		photoRanges,
 		getRemainder: () => remainder.subarray(0, remainderLength),
-		/** Returns the length so far of the photo data that is still open, or 0. */
-		getOpenPhotoLength: () => (photoStart === null ? 0 : chunkOffset - photoStart),
+		isInString: () => isInString,
+		/** Returns the bytes so far outside photo data, and inside photo data that is still open. */
+		getByteCounts() {
+			const openPhotoBytes = photoStart === null ? 0 : chunkOffset - photoStart;
+			return { recordBytes: chunkOffset - closedPhotoBytes - openPhotoBytes, openPhotoBytes };
+		},
 	};
 }

@@ -62,3 +62,8 @@ export function createNodeFiles(rootPath) {
 		appendText: async (uri, text) => fs.appendFileSync(new URL(uri), text),
 	};
 }
+
+/** Describes a file on disk as the document picker would. */
+export function toPickedFile(filePath) {
+	return { uri: pathToFileURL(filePath).href, sizeBytes: null, mimeType: null };
+}

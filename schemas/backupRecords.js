@@ -1,0 +1,169 @@
+// The records of a backup file. Each schema drops unknown fields and outputs a stored record.
+// Text has no length limit beyond the format's own, and no rule depends on today's date.
+import { MAX_AMOUNT_CENTS } from '@/constants/limits';
+import { toCalendarDate, toClockTime } from '@/lib/calendarDates';
+import {
+	approximateDateField,
+	calendarDateField,
+	currencyCodeField,
+	isReimbursementWithinCost,
+	procedureNameField,
+	procedureTypeField,
+	reasonField,
+	referralCategoryField,
+	referralStatusField,
+	timeField,
+	toothNumberField,
+	treatmentStatusField,
+} from '@/schemas/fields';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import * as z from 'zod/mini';
+
+// Time zones are up to 26 hours apart, so conversion to local time can move a date by two days.
+const MAX_TIME_ZONE_SHIFT_DAYS = 2;
+
+function mapField(field, convert) {
+	return z.pipe(field, z.transform(convert));
+}
+
+function createOptionalField(field) {
+	return mapField(z.nullish(field), (value) => value ?? null);
+}
+
+function createRule(fieldName, isValid) {
+	return z.refine(isValid, { path: [fieldName] });
+}
+
+function toLocalDateTime(text) {
+	const hasOffset = /(Z|[+-]\d\d:\d\d)$/.test(text);
+	// Parsing a time without an offset would move one that falls in a daylight saving gap.
+	if (!hasOffset) return text.slice(0, 'YYYY-MM-DDTHH:mm'.length);
+	const date = parseISO(text);
+	return `${toCalendarDate(date)}T${toClockTime(date)}`;
+}
+
+function isAppointmentAfterReferral({ appointmentAt, referralDate }) {
+	if (appointmentAt === null) return true;
+	const dayCount = differenceInCalendarDays(parseISO(appointmentAt), parseISO(referralDate));
+	return dayCount >= -MAX_TIME_ZONE_SHIFT_DAYS;
+}
+
+const idField = z.string().check(z.regex(/^[\w-]{1,64}$/));
+const optionalIdField = createOptionalField(idField);
+const optionalTextField = mapField(z.nullish(z.string()), (text) => text || null);
+const dateTimeField = z.iso.datetime({ offset: true, local: true });
+const pixelCountField = z.int().check(z.positive());
+const centsField = mapField(
+	z.number().check(
+		z.nonnegative(),
+		z.lte(MAX_AMOUNT_CENTS / 100),
+		z.refine((amount) => Math.round(amount * 100) / 100 === amount),
+	),
+	(amount) => Math.round(amount * 100),
+);
+
+/** An ISO 8601 date and time; the output is in UTC. */
+export const instantField = mapField(dateTimeField, (text) => parseISO(text).toISOString());
+
+const toothSchema = z.object({
+	number: toothNumberField,
+	isMissing: z.boolean(),
+	missingSince: createOptionalField(approximateDateField),
+	note: optionalTextField,
+});
+
+const providerSchema = z.object({
+	id: idField,
+	name: z.string().check(z.regex(/\S/)),
+	practice: optionalTextField,
+	specialty: optionalTextField,
+	phone: optionalTextField,
+	notes: optionalTextField,
+	createdAt: instantField,
+	updatedAt: instantField,
+});
+
+const treatmentSchema = mapField(
+	z.object({
+		id: idField,
+		procedureName: procedureNameField,
+		procedureType: procedureTypeField,
+		status: treatmentStatusField,
+		scheduledDate: createOptionalField(calendarDateField),
+		scheduledTime: createOptionalField(timeField),
+		completedDate: createOptionalField(approximateDateField),
+		providerId: optionalIdField,
+		cost: createOptionalField(centsField),
+		reimbursedAmount: createOptionalField(centsField),
+		currencyCode: createOptionalField(currencyCodeField),
+		notes: optionalTextField,
+		createdAt: instantField,
+		updatedAt: instantField,
+	}),
+	({ cost, reimbursedAmount, ...fields }) => ({
+		...fields,
+		costCents: cost,
+		reimbursedCents: reimbursedAmount,
+	}),
+).check(
+	createRule('completedDate', (record) => record.status !== 'completed' || record.completedDate),
+	createRule('scheduledDate', (record) => record.scheduledTime === null || record.scheduledDate),
+	createRule('reimbursedAmount', isReimbursementWithinCost),
+);
+
+const referralSchema = z
+	.object({
+		id: idField,
+		category: referralCategoryField,
+		specialistId: idField,
+		referringProviderId: optionalIdField,
+		reason: reasonField,
+		referralDate: calendarDateField,
+		appointmentAt: createOptionalField(mapField(dateTimeField, toLocalDateTime)),
+		status: referralStatusField,
+		notes: optionalTextField,
+		createdAt: instantField,
+		updatedAt: instantField,
+	})
+	.check(createRule('appointmentAt', isAppointmentAfterReferral));
+
+// `fileName` is not read: a restore names every photo file itself.
+const photoSchema = z
+	.object({
+		id: idField,
+		treatmentId: optionalIdField,
+		referralId: optionalIdField,
+		width: pixelCountField,
+		height: pixelCountField,
+		createdAt: instantField,
+		dataBase64: z.string(),
+	})
+	.check(
+		createRule(
+			'referralId',
+			(photo) => (photo.treatmentId === null) !== (photo.referralId === null),
+		),
+	);
+
+/** The schema of one record, by the name of its array in the file. */
+export const BACKUP_RECORD_SCHEMAS = {
+	teeth: toothSchema,
+	providers: providerSchema,
+	treatments: treatmentSchema,
+	treatmentTeeth: z.object({ treatmentId: idField, toothNumber: toothNumberField }),
+	referrals: referralSchema,
+	referralTeeth: z.object({ referralId: idField, toothNumber: toothNumberField }),
+	photos: photoSchema,
+};
+
+/**
+ * Converts a stored treatment to its form in the file, where amounts are decimal numbers.
+ *
+ * @param {object} treatment
+ * @returns {object}
+ */
+export function toBackupTreatment({ costCents, reimbursedCents, ...fields }) {
+	const toAmount = (cents) => (cents === null ? null : cents / 100);
+	return { ...fields, cost: toAmount(costCents), reimbursedAmount: toAmount(reimbursedCents) };
+}
