@@ -98,9 +98,23 @@ async function replaceToothLinks(connection, { toothTable, foreignKey }, id, too
 	await insertRecords(connection, toothTable, links);
 }
 
+// A provider can be deleted, or replaced by a restore, while a draft names it.
+async function clearDeletedProviders(connection, { providerFields }, record) {
+	const providerIds = providerFields.map((field) => record[field] ?? null);
+	const rows = await connection.getAllAsync(
+		`SELECT id FROM providers WHERE id IN ${createPlaceholders(providerIds)}`,
+		providerIds,
+	);
+	const deletedFields = providerFields.filter(
+		(field) => !rows.some(({ id }) => id === record[field]),
+	);
+	return { ...record, ...Object.fromEntries(deletedFields.map((field) => [field, null])) };
+}
+
 /**
  * Updates the record with the given `id`, or inserts one if there is none. The files of the photos
- * that `record.photos` no longer lists are deleted after the commit.
+ * that `record.photos` no longer lists are deleted after the commit. A provider that no longer
+ * exists is stored as null, which fails for a referral's specialist.
  * @param {object} database
  * @param {object} table
  * @param {object} record The table's fields, `toothNumbers` and `photos`.
@@ -110,7 +124,8 @@ export async function saveDentalRecord(database, table, record) {
 	const { toothNumbers = [], photos = [] } = record;
 	const id = record.id ?? database.createId();
 	const removedFileNames = await writeRecordChange(database, async (connection, timestamp) => {
-		await upsertRecord(connection, table, { ...record, id }, timestamp);
+		const fields = await clearDeletedProviders(connection, table, record);
+		await upsertRecord(connection, table, { ...fields, id }, timestamp);
 		await replaceToothLinks(connection, table, id, toothNumbers);
 		const photoRecords = photos.map((photo) => ({
 			...photo,

@@ -13,13 +13,13 @@ function matchAnyTooth(toothNumbers) {
 	return { sql: `tooth_number IN ${createPlaceholders(toothNumbers)}`, params: toothNumbers };
 }
 
-function matchToothLink(table, linkCondition) {
+function matchLinkedTooth(table, toothNumbers) {
+	const toothMatch = matchAnyTooth(toothNumbers);
 	return {
-		sql: `EXISTS (
-			SELECT 1 FROM ${table.toothTable.name}
-			WHERE ${toColumnName(table.foreignKey)} = ${table.name}.id AND ${linkCondition.sql}
+		sql: `${table.name}.id IN (
+			SELECT ${toColumnName(table.foreignKey)} FROM ${table.toothTable.name} WHERE ${toothMatch.sql}
 		)`,
-		params: linkCondition.params,
+		params: toothMatch.params,
 	};
 }
 
@@ -48,19 +48,25 @@ function matchText(table, term) {
 	);
 }
 
-// Each term must match the text or a tooth, and it must be the same tooth for all terms.
-function matchTextOrOneTooth(table, terms) {
+function matchLabel(table, term) {
+	return joinConditions([matchText(table, term), matchLinkedTooth(table, term.toothNumbers)], 'OR');
+}
+
+// Each term must match the text or a tooth's name, and it must be the same tooth for all terms.
+function matchToothName(table, terms) {
 	const textConditions = terms.map((term) => matchText(table, term));
 	const linkConditions = terms.map((term, index) =>
 		joinConditions([matchAnyTooth(term.toothNumbers), textConditions[index]], 'OR'),
 	);
-	return joinConditions(
-		[
-			joinConditions(textConditions, 'AND'),
-			matchToothLink(table, joinConditions(linkConditions, 'AND')),
-		],
-		'OR',
-	);
+	const linkMatch = joinConditions(linkConditions, 'AND');
+	const toothCondition = {
+		sql: `EXISTS (
+			SELECT 1 FROM ${table.toothTable.name}
+			WHERE ${toColumnName(table.foreignKey)} = ${table.name}.id AND ${linkMatch.sql}
+		)`,
+		params: linkMatch.params,
+	};
+	return joinConditions([joinConditions(textConditions, 'AND'), toothCondition], 'OR');
 }
 
 function createSearchConditions(table, { text, notation }) {
@@ -68,10 +74,10 @@ function createSearchConditions(table, { text, notation }) {
 	const toothNameTerms = [];
 	for (const term of parseSearchQuery(text, notation)) {
 		if (term.toothNumbers.length === 0) conditions.push(matchText(table, term));
-		else if (term.kind === 'label') conditions.push(matchTextOrOneTooth(table, [term]));
+		else if (term.kind === 'label') conditions.push(matchLabel(table, term));
 		else toothNameTerms.push(term);
 	}
-	if (toothNameTerms.length > 0) conditions.push(matchTextOrOneTooth(table, toothNameTerms));
+	if (toothNameTerms.length > 0) conditions.push(matchToothName(table, toothNameTerms));
 	return conditions;
 }
 
@@ -83,6 +89,6 @@ function createSearchConditions(table, { text, notation }) {
  */
 export function createListCondition(table, { search, toothNumber }) {
 	const conditions = search ? createSearchConditions(table, search) : [];
-	if (toothNumber) conditions.push(matchToothLink(table, matchAnyTooth([toothNumber])));
+	if (toothNumber) conditions.push(matchLinkedTooth(table, [toothNumber]));
 	return conditions.length > 0 ? joinConditions(conditions, 'AND') : { sql: 'TRUE', params: [] };
 }

@@ -18,15 +18,19 @@ export function toTooth(row) {
  * @returns {Promise<object[]>} Teeth with `pendingCount` and `completedCount`.
  */
 export async function listTeeth(database) {
+	// Most treatments are completed, and subtracting the others avoids a lookup for each of them.
 	const rows = await database.read((connection) =>
 		connection.getAllAsync(
-			`SELECT ${createSelectList(TEETH)},
-				count(*) FILTER (WHERE status = 'pending') AS pendingCount,
-				count(*) FILTER (WHERE status = 'completed') AS completedCount
-			FROM teeth
-			LEFT JOIN treatment_teeth ON tooth_number = teeth.number
-			LEFT JOIN treatments ON treatments.id = treatment_id
-			GROUP BY teeth.number ORDER BY teeth.number`,
+			`SELECT ${createSelectList(TEETH)}, coalesce(pending_count, 0) AS pendingCount,
+				(SELECT count(*) FROM treatment_teeth WHERE treatment_teeth.tooth_number = number)
+					- coalesce(uncompleted_count, 0) AS completedCount
+			FROM teeth LEFT JOIN (
+				SELECT tooth_number, count(*) AS uncompleted_count,
+					count(*) FILTER (WHERE status = 'pending') AS pending_count
+				FROM treatments CROSS JOIN treatment_teeth ON treatment_id = treatments.id
+				WHERE status != 'completed' GROUP BY tooth_number
+			) ON tooth_number = number
+			ORDER BY number`,
 			[],
 		),
 	);

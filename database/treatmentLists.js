@@ -52,18 +52,21 @@ export function listTreatmentHistory(database, options = {}) {
  */
 export function listHistoryByTooth(database, { search, offset = 0 } = {}) {
 	const condition = createListCondition(TREATMENTS, { search });
-	// Each branch follows an index and stops at the end of the page, so no query sorts all rows.
+	// CROSS JOIN fixes the join order, so SQLite sorts one tooth at a time and stops at the end of
+	// the page. A single LEFT JOIN would sort the whole history.
 	const sql = `
 		WITH tooth_entries AS (
 			SELECT treatments.rowid AS treatment_rowid, tooth_number AS group_tooth_number
-			FROM treatment_teeth CROSS JOIN treatments ON treatments.id = treatment_id
+			FROM teeth
+			CROSS JOIN treatment_teeth ON tooth_number = teeth.number
+			CROSS JOIN treatments ON treatments.id = treatment_id
 			WHERE ${HISTORY.condition} AND ${condition.sql}
-			ORDER BY tooth_number, ${HISTORY.order} LIMIT ?
+			ORDER BY teeth.number, ${HISTORY.order} LIMIT ?
 		), whole_mouth_entries AS (
 			SELECT rowid, NULL FROM treatments
 			WHERE ${HISTORY.condition} AND ${condition.sql}
 				AND NOT EXISTS (SELECT 1 FROM treatment_teeth WHERE treatment_id = treatments.id)
-			ORDER BY ${HISTORY.order} LIMIT ?
+			ORDER BY ${HISTORY.order} LIMIT ? - (SELECT count(*) FROM tooth_entries)
 		)
 		SELECT ${TREATMENT_COLUMNS}, group_tooth_number AS groupToothNumber
 		FROM (SELECT * FROM tooth_entries UNION ALL SELECT * FROM whole_mouth_entries)
