@@ -69,6 +69,10 @@ export async function replaceAllRecords(database, records) {
 		await clearUnsavedChanges(connection);
 		return fileNames;
 	});
+	// The write-ahead log still holds the replaced records. A failure here must not fail the commit.
+	await database
+		.read((connection) => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'))
+		.catch(() => {});
 	await deleteUnreferencedPhotoFiles(database, previousFileNames);
 }
 

@@ -1,0 +1,91 @@
+import { addTreatment, openTestDatabase, START_TIME } from '@/database/__tests__/testDatabase';
+import { getSettings, recordBackup, updateSettings } from '@/database/settings';
+import { deleteTreatment } from '@/database/treatments';
+
+const SNAPSHOT_TIME = '2027-02-01T12:00:00.000Z';
+const LATER_TIME = '2027-02-01T12:01:00.000Z';
+
+let database;
+let setTime;
+
+beforeEach(async () => {
+	({ database, setTime } = await openTestDatabase());
+});
+
+async function getFirstUnsavedChangeAt() {
+	return (await getSettings(database)).firstUnsavedChangeAt;
+}
+
+describe('getSettings', () => {
+	it('returns the defaults of a fresh install', async () => {
+		expect(await getSettings(database)).toEqual({
+			lockEnabled: false,
+			lastBackupAt: null,
+			firstUnsavedChangeAt: null,
+			appearance: 'system',
+			toothNotation: 'universal',
+		});
+	});
+});
+
+describe('updateSettings', () => {
+	it('keeps the settings that it is not given', async () => {
+		await updateSettings(database, { lockEnabled: true });
+		await updateSettings(database, { toothNotation: 'fdi' });
+
+		expect(await getSettings(database)).toMatchObject({ lockEnabled: true, toothNotation: 'fdi' });
+	});
+
+	it('is not an unsaved change', async () => {
+		await updateSettings(database, { appearance: 'dark' });
+
+		expect(await getFirstUnsavedChangeAt()).toBeNull();
+	});
+
+	it('rejects an unknown setting', async () => {
+		await expect(updateSettings(database, { theme: 'dark' })).rejects.toThrow('received theme');
+	});
+});
+
+describe('writeRecordChange', () => {
+	it('keeps the time of the oldest unsaved change', async () => {
+		await addTreatment(database);
+		setTime(LATER_TIME);
+		await addTreatment(database);
+
+		expect(await getFirstUnsavedChangeAt()).toBe(START_TIME);
+	});
+
+	it('counts a deletion as a change', async () => {
+		const id = await addTreatment(database);
+		await recordBackup(database, { snapshotAt: SNAPSHOT_TIME });
+		setTime(LATER_TIME);
+
+		await deleteTreatment(database, id);
+
+		expect(await getFirstUnsavedChangeAt()).toBe(LATER_TIME);
+	});
+});
+
+describe('recordBackup', () => {
+	it('marks the changes before the snapshot as saved', async () => {
+		await addTreatment(database);
+
+		await recordBackup(database, { snapshotAt: SNAPSHOT_TIME });
+
+		expect(await getSettings(database)).toMatchObject({
+			lastBackupAt: SNAPSHOT_TIME,
+			firstUnsavedChangeAt: null,
+		});
+	});
+
+	it('leaves a change after the snapshot unsaved', async () => {
+		await addTreatment(database);
+		setTime(LATER_TIME);
+		await addTreatment(database);
+
+		await recordBackup(database, { snapshotAt: SNAPSHOT_TIME });
+
+		expect(await getFirstUnsavedChangeAt()).toBe(SNAPSHOT_TIME);
+	});
+});
