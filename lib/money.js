@@ -26,8 +26,8 @@ function splitAtDecimalSeparator(numberText, locale) {
 	const separator = numberText[separatorIndex];
 	// "1,234" is ambiguous and follows the locale; a repeated separator can only group.
 	const isGroupingSeparator =
-		GROUPED_INTEGER.test(numberText) &&
-		(separator === locale.groupingSeparator || numberText.indexOf(separator) < separatorIndex);
+		(separator === locale.groupingSeparator && GROUPED_INTEGER.test(numberText)) ||
+		numberText.indexOf(separator) < separatorIndex;
 	if (separatorIndex === -1 || isGroupingSeparator) return [numberText, ''];
 	return [numberText.slice(0, separatorIndex), numberText.slice(separatorIndex + 1)];
 }
