@@ -1,5 +1,5 @@
-// The rules of stored values. Forms and the backup reader share them, so that every record that
-// a restore accepts can be saved again from its form. None of them transforms its value.
+// The rules of stored values, shared by the forms and the backup reader. None of them transforms
+// its value.
 import {
 	MAX_NOTES_LENGTH,
 	MAX_PROCEDURE_NAME_LENGTH,
