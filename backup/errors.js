@@ -19,6 +19,7 @@ const FIELD_LABELS = {
 	createdAt: 'creation time',
 	dataBase64: 'image',
 	isMissing: '"missing" mark',
+	missingSince: '"missing since" date',
 	schemaVersion: 'version number',
 	updatedAt: 'edit time',
 };

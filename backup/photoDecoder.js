@@ -3,11 +3,18 @@ import { isIntactPhoto } from '@/backup/photoCheck';
 import { MAX_BACKUP_PHOTO_BYTES } from '@/constants/backup';
 
 const BASE64_PATTERN = /^[A-Za-z0-9+/]*={0,2}$/;
+const MAX_ASCII_CODE = 0x7f;
 
-// The phone's TextDecoder is JavaScript, so the bytes become text through a file instead.
-async function readRangeAsText(files, sourceUri, { start, end }, textUri) {
-	await files.writeBytes(textUri, await files.readBytes(sourceUri, start, end - start));
-	const text = await files.readText(textUri);
+/**
+ * Converts bytes to text through a file, because the phone's TextDecoder is JavaScript. Returns
+ * null when the conversion fails on bytes that are not ASCII, as it does on iOS.
+ */
+async function convertToText(files, bytes, textUri) {
+	await files.writeBytes(textUri, bytes);
+	const text = await files.readText(textUri).catch((error) => {
+		if (bytes.every((byte) => byte <= MAX_ASCII_CODE)) throw error;
+		return null;
+	});
 	await files.deleteEntry(textUri);
 	return text;
 }
@@ -37,7 +44,9 @@ function getDecodedSize(base64) {
  * @returns {Promise<boolean>} False when the value is not a whole JPEG in valid base64.
  */
 export async function decodePhoto(files, sourceUri, range, photoUri) {
-	const base64 = unescapeBase64(await readRangeAsText(files, sourceUri, range, `${photoUri}.txt`));
+	const bytes = await files.readBytes(sourceUri, range.start, range.end - range.start);
+	const text = await convertToText(files, bytes, `${photoUri}.txt`);
+	const base64 = text === null ? null : unescapeBase64(text);
 	if (base64 === null || base64.length % 4 !== 0) return false;
 	const sizeBytes = getDecodedSize(base64);
 	if (sizeBytes > MAX_BACKUP_PHOTO_BYTES) throw new BackupError('PHOTO_TOO_LARGE', { sizeBytes });

@@ -17,11 +17,16 @@ import {
 	treatmentStatusField,
 } from '@/schemas/fields';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod/mini';
 
 // Time zones are up to 26 hours apart, so conversion to local time can move a date by two days.
 const MAX_TIME_ZONE_SHIFT_DAYS = 2;
+// Captures the date, the time to the minute, and the offset. z.iso.datetime is too strict: it
+// rejects a space separator, "+0100", and an offset without seconds.
+const DATE_TIME_PATTERN =
+	/^(\d{4}-\d\d-\d\d)[T ]((?:[01]\d|2[0-3]):\d\d)(?::\d\d(?:\.\d+)?)?(Z|[+-][01]\d(?::?\d\d)?)?$/;
 
 function mapField(field, convert) {
 	return z.pipe(field, z.transform(convert));
@@ -31,14 +36,14 @@ function createOptionalField(field) {
 	return mapField(z.nullish(field), (value) => value ?? null);
 }
 
-function createRule(fieldName, isValid) {
-	return z.refine(isValid, { path: [fieldName] });
+function createRule(fieldName, predicate) {
+	return z.refine(predicate, { path: [fieldName] });
 }
 
 function toLocalDateTime(text) {
-	const hasOffset = /(Z|[+-]\d\d:\d\d)$/.test(text);
+	const [, dateText, timeText, offset] = DATE_TIME_PATTERN.exec(text);
 	// Parsing a time without an offset would move one that falls in a daylight saving gap.
-	if (!hasOffset) return text.slice(0, 'YYYY-MM-DDTHH:mm'.length);
+	if (!offset) return `${dateText}T${timeText}`;
 	const date = parseISO(text);
 	return `${toCalendarDate(date)}T${toClockTime(date)}`;
 }
@@ -52,7 +57,9 @@ function isAppointmentAfterReferral({ appointmentAt, referralDate }) {
 const idField = z.string().check(z.regex(/^[\w-]{1,64}$/));
 const optionalIdField = createOptionalField(idField);
 const optionalTextField = mapField(z.nullish(z.string()), (text) => text || null);
-const dateTimeField = z.iso.datetime({ offset: true, local: true });
+const dateTimeField = z
+	.string()
+	.check(z.refine((text) => DATE_TIME_PATTERN.test(text) && isValid(parseISO(text))));
 const pixelCountField = z.int().check(z.positive());
 const centsField = mapField(
 	z.number().check(

@@ -92,7 +92,8 @@ export function createFakeFiles({
 			writeFile(toUri, readFile(fromUri));
 		},
 		readBase64: (uri) => encodeBase64(readFile(uri)),
-		readText: (uri) => new TextDecoder().decode(readFile(uri)),
+		// Like iOS, it rejects invalid UTF-8.
+		readText: (uri) => new TextDecoder('utf-8', { fatal: true }).decode(readFile(uri)),
 		readBytes: (uri, offset, length) => readFile(uri).slice(offset, offset + length),
 		writeBase64: (uri, text) => writeFile(uri, decodeBase64(text)),
 		writeBytes: (uri, bytes) => writeFile(uri, new Uint8Array(bytes)),
