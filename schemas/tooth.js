@@ -2,8 +2,8 @@ import { notesField } from '@/schemas/fields';
 import { createOptionalTextInput, createPastDateInput } from '@/schemas/formFields';
 import * as z from 'zod/mini';
 
-/** Validates the text of a tooth's note. The output is null for a blank note. */
-export const toothNoteSchema = createOptionalTextInput(notesField);
+/** The note form's schema. A blank note becomes null. */
+export const toothNoteSchema = z.object({ note: createOptionalTextInput(notesField) });
 
 /**
  * Creates the schema of the optional, possibly approximate, date since which a tooth is missing.

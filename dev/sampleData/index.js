@@ -13,6 +13,8 @@ const HISTORY_FACTORIES = {
 	longest: createLongestHistory,
 };
 
+export const SAMPLE_NAMES = Object.keys(HISTORY_FACTORIES);
+
 /**
  * Replaces all records with a sample history, dated relative to `today`.
  * @param {object} database
@@ -25,7 +27,7 @@ const HISTORY_FACTORIES = {
 export async function loadSampleData(database, name, { today, createPhoto }) {
 	const createHistory = HISTORY_FACTORIES[name];
 	if (!createHistory) {
-		const names = Object.keys(HISTORY_FACTORIES).join(', ');
+		const names = SAMPLE_NAMES.join(', ');
 		throw new RangeError(`name must be one of ${names}, received ${name}`);
 	}
 	const records = await buildRecords(createHistory(today), {

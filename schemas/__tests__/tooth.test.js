@@ -16,6 +16,6 @@ describe('createMissingSinceSchema', () => {
 
 describe('toothNoteSchema', () => {
 	it('converts a blank note to null', () => {
-		expect(toothNoteSchema.parse(' \n')).toBeNull();
+		expect(toothNoteSchema.parse({ note: ' \n' })).toEqual({ note: null });
 	});
 });

@@ -25,9 +25,11 @@ const SETTINGS_BY_LANGUAGE_TAG = {
 	},
 };
 
+export const LANGUAGE_TAGS = Object.keys(SETTINGS_BY_LANGUAGE_TAG);
+
 export function createFakeLocale(languageTag = 'en-US') {
 	if (!(languageTag in SETTINGS_BY_LANGUAGE_TAG)) {
-		const knownTags = Object.keys(SETTINGS_BY_LANGUAGE_TAG).join(', ');
+		const knownTags = LANGUAGE_TAGS.join(', ');
 		throw new RangeError(`languageTag must be one of ${knownTags}, received ${languageTag}`);
 	}
 	const settings = { languageTag, ...SETTINGS_BY_LANGUAGE_TAG[languageTag] };

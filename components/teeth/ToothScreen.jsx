@@ -1,0 +1,64 @@
+import QueryContent from '@/components/layout/QueryContent';
+import ReadableColumn from '@/components/layout/ReadableColumn';
+import Screen from '@/components/layout/Screen';
+import ToothRecords from '@/components/teeth/ToothRecords';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { NEW_RECORD_ID } from '@/constants/routes';
+import { TOOTH_NUMBERS } from '@/constants/teeth';
+import { useDetailHost } from '@/context/DetailHostContext';
+import { useToothPhotos } from '@/hooks/usePhotos';
+import { useReferrals } from '@/hooks/useReferrals';
+import { useChartTooth } from '@/hooks/useTeeth';
+import { usePendingTreatments, useTreatmentHistory } from '@/hooks/useTreatments';
+import { getRecordHref } from '@/lib/routes';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+export default function ToothScreen({ toothNumber }) {
+	const { close, select, isBesideList } = useDetailHost();
+	const toothQuery = useChartTooth(toothNumber);
+	const queries = {
+		pending: usePendingTreatments({ toothNumber }),
+		history: useTreatmentHistory({ toothNumber }),
+		referrals: useReferrals({ toothNumber }),
+		photos: useToothPhotos(toothNumber),
+	};
+	const toothIndex = TOOTH_NUMBERS.indexOf(toothNumber);
+
+	// Universal numbers run around the mouth, so stepping wraps from 32 to 1.
+	function selectNeighbor(step) {
+		select(String(TOOTH_NUMBERS.at((toothIndex + step) % TOOTH_NUMBERS.length)));
+	}
+
+	function addTreatment() {
+		router.navigate(getRecordHref('treatment', NEW_RECORD_ID, { tooth: toothNumber }));
+	}
+
+	return (
+		<Screen
+			title="Tooth"
+			onBack={isBesideList ? undefined : close}
+			leading={
+				isBesideList && <IconButton icon="x" label="Close" variant="filled" onPress={close} />
+			}
+			trailing={
+				<>
+					<IconButton icon="chevron-up" label="Previous tooth" onPress={() => selectNeighbor(-1)} />
+					<IconButton icon="chevron-down" label="Next tooth" onPress={() => selectNeighbor(1)} />
+				</>
+			}
+		>
+			<ReadableColumn>
+				<View className="flex-1">
+					<QueryContent queries={[toothQuery, ...Object.values(queries)]}>
+						{() => <ToothRecords tooth={toothQuery.data} queries={queries} />}
+					</QueryContent>
+				</View>
+				<View className="px-4 pb-3 pt-2">
+					<Button label="Add treatment" icon="plus" onPress={addTreatment} />
+				</View>
+			</ReadableColumn>
+		</Screen>
+	);
+}

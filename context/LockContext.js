@@ -1,0 +1,3 @@
+export function useIsLocked() {
+	return false;
+}

@@ -1,0 +1,4 @@
+import { createRequiredContext } from '@/context/createRequiredContext';
+
+/** `{ showToast(message), showErrorToast(message) }`. */
+export const [ToastContext, useToast] = createRequiredContext('ToastContext');

@@ -1,0 +1,22 @@
+/**
+ * Converts a colour token's name to its Tailwind name.
+ * @param {string} tokenName For example "mutedForeground".
+ * @returns {string} For example "muted-foreground".
+ */
+export function toKebabCase(tokenName) {
+	return tokenName.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
+}
+
+/**
+ * Converts colour tokens to CSS variables. Values are RGB channels, so that classes can add opacity.
+ * @param {Record<string, string>} colors Token names to six-digit hex colours.
+ * @returns {Record<string, string>} For example { "--card": "44 44 46" }.
+ */
+export function toThemeVariables(colors) {
+	return Object.fromEntries(
+		Object.entries(colors).map(([tokenName, hexColor]) => {
+			const channels = hexColor.match(/\w\w/g).map((channel) => parseInt(channel, 16));
+			return [`--${toKebabCase(tokenName)}`, channels.join(' ')];
+		}),
+	);
+}
