@@ -14,8 +14,8 @@ export default function AppointmentsRoute() {
 	const appointmentsQuery = useUpcomingAppointments();
 	const { mutate: addToCalendar } = useAddToCalendar();
 
-	function renderAppointments() {
-		if (appointmentsQuery.data.length === 0) {
+	function renderAppointments(appointments) {
+		if (appointments.length === 0) {
 			return (
 				<EmptyState
 					icon="calendar"
@@ -28,7 +28,7 @@ export default function AppointmentsRoute() {
 		}
 		return (
 			<RecordList
-				items={appointmentsQuery.data.map((record) => ({ key: record.kind + record.id, record }))}
+				items={appointments.map((record) => ({ key: record.kind + record.id, record }))}
 				renderItem={({ record }) => (
 					<AppointmentRow appointment={record} onAddToCalendar={addToCalendar} />
 				)}

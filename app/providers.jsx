@@ -46,7 +46,7 @@ export default function ProvidersRoute() {
 	return (
 		<Screen title="Providers" onBack={() => router.back()}>
 			<ReadableColumn>
-				<QueryContent queries={[query]}>{() => renderProviders(query.data)}</QueryContent>
+				<QueryContent queries={[query]}>{renderProviders}</QueryContent>
 			</ReadableColumn>
 		</Screen>
 	);

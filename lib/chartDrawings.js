@@ -130,20 +130,14 @@ export function buildToothDrawing(chartTooth, colors) {
  * @returns {{ viewBox: object, shapes: object[] }}
  */
 export function buildLegendDrawing(entry, colors) {
-	const number = SAMPLE_MOLAR_NUMBER;
+	// A small tooth keeps its dot, cross or crown outline legible at the legend's size.
+	const layout = getUprightToothLayout(SAMPLE_MOLAR_NUMBER, { width: 23, depth: 24 });
 	if (entry in TOOTH_STATUS_LABELS) {
-		return buildToothDrawing({ number, status: entry, marks: [] }, colors);
+		return createSquareDrawing(27, buildToothShapes(layout, { status: entry, marks: [] }, colors));
 	}
 	if (entry === 'crown') {
-		const { outlinePath } = getUprightToothLayout(number);
-		const outline = {
-			tag: 'path',
-			d: outlinePath,
-			fill: 'none',
-			stroke: colors.tint,
-			strokeWidth: 5,
-		};
-		return createSquareDrawing(54, [outline]);
+		const crownedTooth = { status: 'healthy', marks: ['crown'] };
+		return createSquareDrawing(27, buildToothShapes(layout, crownedTooth, colors));
 	}
 	if (entry === 'bridge') {
 		const barEnds = [-7, 7].map((x) => ({ x, y: 0 }));

@@ -111,11 +111,12 @@ export function getToothLayout(toothNumber) {
 /**
  * Returns a tooth's layout for drawing it alone: centred on the origin, with the cheek side up.
  * @param {number} toothNumber Universal number.
+ * @param {{ width: number, depth: number }} [size] Replaces the tooth's own size.
  * @returns {object}
  */
-export function getUprightToothLayout(toothNumber) {
+export function getUprightToothLayout(toothNumber, size) {
 	const axes = { center: { x: 0, y: 0 }, distal: { x: 1, y: 0 }, inward: { x: 0, y: 1 } };
-	return addPaths({ ...getToothLayout(toothNumber), ...axes });
+	return addPaths({ ...getToothLayout(toothNumber), ...axes, ...size });
 }
 
 /**

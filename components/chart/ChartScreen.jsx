@@ -47,16 +47,16 @@ export default function ChartScreen({ selectedId, onSelect }) {
 				queries={[teethQuery, countsQuery, appointmentsQuery]}
 				skeleton={<ChartSkeleton />}
 			>
-				{() => (
+				{(chartTeeth, counts) => (
 					// It scrolls only in a window too short for a usable chart, such as a phone held sideways.
 					<ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
 						<MouthChart
-							chartTeeth={teethQuery.data}
-							counts={countsQuery.data}
+							chartTeeth={chartTeeth}
+							counts={counts}
 							selectedToothNumber={selectedId && Number(selectedId)}
 							onToothSelect={(toothNumber) => onSelect(String(toothNumber))}
 						/>
-						<StatusLegend chartTeeth={teethQuery.data} />
+						<StatusLegend chartTeeth={chartTeeth} />
 						{nextAppointment && hasRoomForCard && <NextAppointment appointment={nextAppointment} />}
 					</ScrollView>
 				)}

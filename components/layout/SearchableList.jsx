@@ -18,11 +18,11 @@ export default function SearchableList({ query, searchField, buildItems, renderI
 		/>
 	);
 
-	function renderRecords() {
-		if (query.data.length > 0) {
+	function renderRecords(records) {
+		if (records.length > 0) {
 			return (
 				<RecordList
-					items={buildItems(query.data)}
+					items={buildItems(records)}
 					renderItem={renderItem}
 					pagedQuery={query}
 					searchText={searchField.text}

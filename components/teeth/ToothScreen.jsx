@@ -52,7 +52,7 @@ export default function ToothScreen({ toothNumber }) {
 			<ReadableColumn>
 				<View className="flex-1">
 					<QueryContent queries={[toothQuery, ...Object.values(queries)]}>
-						{() => <ToothRecords tooth={toothQuery.data} queries={queries} />}
+						{(tooth) => <ToothRecords tooth={tooth} queries={queries} />}
 					</QueryContent>
 				</View>
 				<View className="px-4 pb-3 pt-2">

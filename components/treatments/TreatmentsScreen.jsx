@@ -28,8 +28,8 @@ export default function TreatmentsScreen({ selectedId, onSelect }) {
 	const List = segment === 'pending' ? PendingList : HISTORY_LISTS[grouping];
 	const addTreatment = () => onSelect(NEW_RECORD_ID);
 
-	function renderTreatments() {
-		if (countsQuery.data.totalCount === 0) {
+	function renderTreatments({ totalCount }) {
+		if (totalCount === 0) {
 			return (
 				<EmptyState
 					icon="clipboard"
