@@ -1,5 +1,6 @@
 import { MAX_BACKUP_PHOTO_BYTES, MAX_BACKUP_RECORD_BYTES } from '@/constants/backup';
 import { MAX_PHOTO_COUNT } from '@/constants/limits';
+import { formatMegabytes } from '@/lib/fileSizes';
 
 const INVALID_FILE_TITLE = 'This file is not a valid backup';
 const BACKUP_FAILED_TITLE = 'Could not make the backup';
@@ -23,10 +24,6 @@ const FIELD_LABELS = {
 	schemaVersion: 'version number',
 	updatedAt: 'edit time',
 };
-
-function formatMegabytes(byteCount) {
-	return `${Math.ceil(byteCount / 1_000_000)} MB`;
-}
 
 function formatRecord({ tableName, index }) {
 	return `${RECORD_LABELS[tableName]} ${index + 1}`;
@@ -86,6 +83,15 @@ const OTHER_MESSAGES = {
 		'Could not save the backup there',
 		'Any copy in that folder may be incomplete. Try again, or choose another folder.',
 	],
+	SHARE_FAILED: () => [
+		'Could not share the backup',
+		'The share sheet did not open, so the backup was not saved. Try again.',
+	],
+	BACKUP_NOT_RECORDED: () => [
+		'Could not update the backup date',
+		'Your backup file is fine, but Settings will not show it as the last backup.',
+	],
+	ERASE_FAILED: () => ['Could not erase your data', 'Your records have not changed. Try again.'],
 };
 
 /** The only error that backup and restore reject with. `title` and `detail` are for the user. */

@@ -6,6 +6,9 @@ export const BACKUP_FORMAT_VERSION = 1;
 export const BACKUP_FILE_EXTENSION = '.dentalbackup';
 export const BACKUP_MIME_TYPE = 'application/octet-stream';
 
+/** The app reminds the user once a change has gone this many days without a backup. */
+export const BACKUP_REMINDER_DAY_COUNT = 30;
+
 /** The app warns before it shares a larger file. */
 export const LARGE_BACKUP_BYTES = 200 * MEGABYTE;
 /** The limit on everything in a file except its photo data. */

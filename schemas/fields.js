@@ -1,5 +1,6 @@
-// The rules of stored values, shared by the forms and the backup reader. None of them transforms
-// its value.
+// The field rules of the forms. None of them transforms its value. The backup reader shares all but
+// the length limits on notes and provider fields: it restores longer text whole, and the form
+// names the limit when that record is next saved.
 import {
 	MAX_NOTES_LENGTH,
 	MAX_PROCEDURE_NAME_LENGTH,

@@ -2,15 +2,27 @@ import { Icon } from '@/components/ui/icon';
 import { TAB_BAR_HEIGHT } from '@/constants/layout';
 import { FONT_FAMILIES } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useIsBackupOverdue } from '@/hooks/useIsBackupOverdue';
+import { joinParts } from '@/lib/text';
 import { Tabs } from 'expo-router/js-tabs';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-function createTabOptions(title, iconName) {
+/** With `dotLabel` the icon has a dot, which a screen reader reads as that text. */
+function createTabOptions(title, iconName, dotLabel) {
 	return {
 		title,
-		tabBarAccessibilityLabel: title,
+		tabBarAccessibilityLabel: joinParts([title, dotLabel], ', '),
 		tabBarIcon: ({ focused }) => (
-			<Icon name={iconName} size={22} color={focused ? 'tint' : 'mutedForeground'} />
+			<View>
+				<Icon name={iconName} size={22} color={focused ? 'tint' : 'mutedForeground'} />
+				{dotLabel && (
+					<View
+						testID="tab-dot"
+						className="absolute -right-1.5 -top-1 h-3.5 w-3.5 rounded-full border-2 border-background bg-destructive"
+					/>
+				)}
+			</View>
 		),
 	};
 }
@@ -18,6 +30,7 @@ function createTabOptions(title, iconName) {
 export default function TabsLayout() {
 	const { colors } = useTheme();
 	const insets = useSafeAreaInsets();
+	const settingsDotLabel = useIsBackupOverdue() ? 'backup needed' : null;
 
 	return (
 		<Tabs
@@ -35,7 +48,10 @@ export default function TabsLayout() {
 			<Tabs.Screen name="index" options={createTabOptions('Chart', 'tooth')} />
 			<Tabs.Screen name="treatments" options={createTabOptions('Treatments', 'clipboard')} />
 			<Tabs.Screen name="referrals" options={createTabOptions('Referrals', 'send')} />
-			<Tabs.Screen name="settings" options={createTabOptions('Settings', 'settings')} />
+			<Tabs.Screen
+				name="settings"
+				options={createTabOptions('Settings', 'settings', settingsDotLabel)}
+			/>
 		</Tabs>
 	);
 }

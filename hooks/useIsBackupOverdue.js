@@ -1,0 +1,15 @@
+import { BACKUP_REMINDER_DAY_COUNT } from '@/constants/backup';
+import { useToday } from '@/context/TodayContext';
+import { useSettings } from '@/hooks/useSettings';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+
+/** Tests whether a change has gone BACKUP_REMINDER_DAY_COUNT days without a confirmed backup. */
+export function useIsBackupOverdue() {
+	const { firstUnsavedChangeAt } = useSettings();
+	const today = useToday();
+
+	if (firstUnsavedChangeAt === null) return false;
+	const dayCount = differenceInCalendarDays(parseISO(today), parseISO(firstUnsavedChangeAt));
+	return dayCount >= BACKUP_REMINDER_DAY_COUNT;
+}
