@@ -1,3 +1,7 @@
+import LockBoundary from '@/components/lock/LockBoundary';
+import LockProvider from '@/components/lock/LockProvider';
+import PasscodeRemovedNotice from '@/components/lock/PasscodeRemovedNotice';
+import PrivacyScreen from '@/components/lock/PrivacyScreen';
 import AppThemeProvider from '@/components/shell/AppThemeProvider';
 import ConfirmationProvider from '@/components/shell/ConfirmationProvider';
 import ToastProvider from '@/components/shell/ToastProvider';
@@ -8,23 +12,29 @@ import { PortalHost } from '@rn-primitives/portal';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-/** Provides what every screen shares, and the layers above the screens: dialogs and toasts. */
+/** Provides what every screen shares, and the layers above the screens: dialogs, toasts, the lock. */
 export default function AppShell({ children }) {
-	const { appearance } = useSettings();
+	const { appearance, lockEnabled } = useSettings();
 	useHideSplash();
 
 	return (
 		<GestureHandlerRootView>
 			<KeyboardProvider>
 				<AppThemeProvider appearance={appearance}>
-					<TodayProvider>
-						<ToastProvider>
-							<ConfirmationProvider>
-								{children}
-								<PortalHost />
-							</ConfirmationProvider>
-						</ToastProvider>
-					</TodayProvider>
+					<LockProvider isEnabled={lockEnabled}>
+						<LockBoundary>
+							<TodayProvider>
+								<ToastProvider>
+									<ConfirmationProvider>
+										{children}
+										<PrivacyScreen />
+										<PasscodeRemovedNotice />
+										<PortalHost />
+									</ConfirmationProvider>
+								</ToastProvider>
+							</TodayProvider>
+						</LockBoundary>
+					</LockProvider>
 				</AppThemeProvider>
 			</KeyboardProvider>
 		</GestureHandlerRootView>
