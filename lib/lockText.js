@@ -10,7 +10,7 @@ const BIOMETRIC_TEXT = {
 /** By authentication outcome. A cancelled prompt needs no message. */
 export const AUTHENTICATION_FAILURE_MESSAGES = {
 	failed: 'Could not confirm that it is you.',
-	lockout: 'Too many attempts. Try again with your device passcode.',
+	lockout: 'Too many failed attempts.',
 };
 
 /**
@@ -23,7 +23,7 @@ export function getUnlockInstruction(capability) {
 	const credential = capability.isEnrolled
 		? BIOMETRIC_TEXT[capability.kind].credential
 		: 'your device passcode';
-	return `Use ${credential} to see your records.`;
+	return `Use ${credential} to unlock.`;
 }
 
 /**
@@ -40,7 +40,11 @@ export function describeLockSetting(capability, isEnabled) {
 	const { title, name } = BIOMETRIC_TEXT[capability.kind];
 	if (capability.isEnrolled) return { title, description, disabled: false };
 	if (isEnabled) {
-		return { title, description: 'Not available, so your passcode unlocks', disabled: false };
+		return {
+			title,
+			description: 'Not available, so Dentary asks for your device passcode',
+			disabled: false,
+		};
 	}
 	return {
 		title,

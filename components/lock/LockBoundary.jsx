@@ -1,5 +1,4 @@
 import LockScreen from '@/components/lock/LockScreen';
-import { AppIcon } from '@/components/ui/app-icon';
 import { useIsLocked, useLockState } from '@/context/LockContext';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { usePathname } from 'expo-router';
@@ -50,13 +49,7 @@ export default function LockBoundary({ children }) {
 			</View>
 			{(isLocked || isCovered) && (
 				<View testID="lock-cover" className="absolute inset-0 bg-background">
-					{isLocked ? (
-						<LockScreen />
-					) : (
-						<View className="flex-1 items-center justify-center">
-							<AppIcon />
-						</View>
-					)}
+					{isLocked && <LockScreen />}
 				</View>
 			)}
 			{isLocked && <BackButtonGuard />}

@@ -47,7 +47,7 @@ describe('lock screen', () => {
 	it('explains a lockout', async () => {
 		await renderAppWithLock({ outcome: 'lockout' });
 
-		expect(screen.getByText(/^Too many attempts/)).toBeOnTheScreen();
+		expect(screen.getByText('Too many failed attempts.')).toBeOnTheScreen();
 	});
 });
 

@@ -50,7 +50,7 @@ describe('lock row', () => {
 });
 
 describe('turning the lock on', () => {
-	it('hides the content in the app switcher, without locking', async () => {
+	it('hides the content in the app switcher', async () => {
 		const { services } = await renderSettings();
 
 		await pressLockSwitch();
