@@ -1,3 +1,4 @@
+import { describeOnPlatform } from '@/services/__tests__/platformTests';
 import {
 	getControl,
 	longPressControl,
@@ -9,10 +10,9 @@ import { addReferral, addTreatment, createPhotos } from '@/test/support/records'
 import { renderApp, TABLET_SIZE } from '@/test/support/renderApp';
 import { router } from 'expo-router';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Keyboard } from 'react-native';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
-const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -163,7 +163,7 @@ describe('content beneath the lock', () => {
 	});
 });
 
-describeOnAndroid('back button', () => {
+describeOnPlatform('android', 'back button', () => {
 	function pressBackButton() {
 		return runExternalEvent(() => DeviceEventEmitter.emit('hardwareBackPress'));
 	}
