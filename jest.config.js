@@ -13,15 +13,24 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 // These directories hold no platform branch and render nothing, so one preset covers them.
-const PLATFORM_INDEPENDENT_DIRECTORIES = ['backup', 'database', 'dev', 'lib', 'plugins', 'schemas'];
+const PLATFORM_INDEPENDENT_DIRECTORIES = [
+	'backup',
+	'database',
+	'dev',
+	'lib',
+	'plugins',
+	'schemas',
+	'test/fakes',
+	'test/reliability',
+];
 
-function createProject(platform, ignoredDirectories) {
+function createProject(platform, ignoredPatterns) {
 	const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true };
 	return {
 		displayName: platform,
 		preset: `jest-expo/${platform}`,
 		testMatch: ['<rootDir>/**/*.test.{js,jsx}'],
-		testPathIgnorePatterns: ignoredDirectories.map((directory) => `<rootDir>/${directory}/`),
+		testPathIgnorePatterns: ['/node_modules/', ...ignoredPatterns],
 		moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
 		setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
 		transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
@@ -32,7 +41,10 @@ function createProject(platform, ignoredDirectories) {
 module.exports = {
 	testTimeout: 60_000,
 	projects: [
-		createProject('ios', ['node_modules']),
-		createProject('android', ['node_modules', ...PLATFORM_INDEPENDENT_DIRECTORIES]),
+		createProject('ios', ['\\.android\\.test\\.']),
+		createProject(
+			'android',
+			PLATFORM_INDEPENDENT_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
+		),
 	],
 };

@@ -5,7 +5,8 @@ import { useLocale } from '@/hooks/useLocale';
 import { mergeClasses } from '@/lib/classNames';
 import { formatCalendarDate, formatWeekdayName } from '@/lib/dateFormats';
 import { Pressable, View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+// The package index also bundles its agenda and timeline views and all of lodash.
+import Calendar from 'react-native-calendars/src/calendar';
 
 const WEEKDAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };

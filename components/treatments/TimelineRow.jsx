@@ -57,7 +57,8 @@ export default function TimelineRow({ treatment, isFirst, isLast, isSelected, on
 			className={mergeClasses(
 				'overflow-hidden bg-card',
 				isFirst && 'rounded-t-lg pt-1',
-				isLast && 'mb-2.5 rounded-b-lg pb-1',
+				// Rows overlap by a point, or a fractional row height would leave a hairline gap.
+				isLast ? 'mb-2.5 rounded-b-lg pb-1' : '-mb-px pb-px',
 			)}
 		>
 			<Pressable

@@ -1,5 +1,6 @@
 import { settleUpdates } from '@/test/support/renderApp';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter } from 'react-native';
 
 /** Returns the topmost visible control with a role and name. A dialog renders after its screen. */
 export function getControl(name, role = 'button') {
@@ -43,6 +44,20 @@ export async function chooseDate(label, dayName) {
 
 /** Runs an event from outside the app, such as a change of app state, and settles its updates. */
 export async function runExternalEvent(triggerEvent) {
-	await act(async () => triggerEvent());
+	await act(async () => {
+		triggerEvent();
+	});
 	await settleUpdates();
+}
+
+/** Returns the accessible names of the visible buttons that match, in screen order. */
+export function getControlNames(namePattern) {
+	return screen
+		.queryAllByRole('button', { name: namePattern })
+		.map((element) => element.props.accessibilityLabel);
+}
+
+/** Presses Android's back button. It has no effect under the iOS preset. */
+export function pressBackButton() {
+	return runExternalEvent(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }

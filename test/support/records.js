@@ -2,6 +2,7 @@ import { importPhoto } from '@/database/photoImport';
 import { saveProvider } from '@/database/providers';
 import { saveReferral } from '@/database/referrals';
 import { saveTreatment } from '@/database/treatments';
+import { getPhotoDirectory } from '@/lib/storagePaths';
 
 /** Stores a pending whole-mouth filling, changed by `fields`. Resolves to its id. */
 export function addTreatment(database, fields) {
@@ -43,4 +44,8 @@ export async function createPhotos(services, photoCount) {
 		photos.push(await importPhoto(services, uris[0]));
 	}
 	return photos;
+}
+
+export function listPhotoFiles({ files }) {
+	return files.listFileNames(getPhotoDirectory(files));
 }
