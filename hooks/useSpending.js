@@ -1,0 +1,6 @@
+import { getSpending } from '@/database/spending';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+
+export function useSpending() {
+	return useDatabaseQuery('spending', getSpending);
+}
