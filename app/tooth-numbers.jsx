@@ -1,8 +1,6 @@
 import SettingChoiceScreen from '@/components/settings/SettingChoiceScreen';
 import { TOOTH_NOTATION_LABELS } from '@/constants/settings';
-import { formatToothLabel, getToothName } from '@/lib/toothNotation';
-
-const EXAMPLE_TOOTH_NUMBER = 3;
+import { formatNotationExample } from '@/lib/toothNotation';
 
 const NOTATION_REGIONS = {
 	universal: 'Used in the United States',
@@ -11,9 +9,7 @@ const NOTATION_REGIONS = {
 };
 
 function getRowProps(notation) {
-	const label = formatToothLabel(EXAMPLE_TOOTH_NUMBER, notation);
-	const example = `${getToothName(EXAMPLE_TOOTH_NUMBER)} is ${label}`;
-	return { description: `${example}\n${NOTATION_REGIONS[notation]}` };
+	return { description: `${formatNotationExample(notation)}\n${NOTATION_REGIONS[notation]}` };
 }
 
 export default function ToothNumbersRoute() {

@@ -26,12 +26,14 @@ const GUM_MARGIN = 6;
 const ORIGIN = { x: 0, y: 0 };
 const SAMPLE_MOLAR_NUMBER = 3;
 
-const ORIENTATION_LABELS = [
-	{ text: 'Upper', x: CHART_CENTER.x, y: 132 },
-	{ text: 'Lower', x: CHART_CENTER.x, y: 448 },
-	{ text: 'Your right', x: 50, y: CHART_CENTER.y },
-	{ text: 'Your left', x: 308, y: CHART_CENTER.y },
-];
+function listOrientationLabels(possessive) {
+	return [
+		{ text: 'Upper', x: CHART_CENTER.x, y: 132 },
+		{ text: 'Lower', x: CHART_CENTER.x, y: 448 },
+		{ text: `${possessive} right`, x: 50, y: CHART_CENTER.y },
+		{ text: `${possessive} left`, x: 308, y: CHART_CENTER.y },
+	];
+}
 
 const NUMBER_COLOR_TOKENS = { pending: 'warning', completed: 'tint', selected: 'tint' };
 
@@ -90,9 +92,16 @@ function buildNumberShape({ number, status }, notation, fontSize, colors) {
  * @param {object} options.colors Theme colours.
  * @param {string} [options.notation] Omit it for a thumbnail, which has no text.
  * @param {number} [options.scale] Points per view box unit. Text grows to stay legible when small.
+ * @param {string} [options.possessive] Whose right and left the side labels name.
  * @returns {{ viewBox: object, shapes: object[] }}
  */
-export function buildChartDrawing({ chartTeeth, colors, notation, scale = 1 }) {
+export function buildChartDrawing({
+	chartTeeth,
+	colors,
+	notation,
+	scale = 1,
+	possessive = 'Your',
+}) {
 	const shapes = [
 		...GUM_PATHS.map((d) => ({ tag: 'path', d, fill: colors.gum })),
 		...chartTeeth.flatMap((tooth) => buildToothShapes(getToothLayout(tooth.number), tooth, colors)),
@@ -102,7 +111,9 @@ export function buildChartDrawing({ chartTeeth, colors, notation, scale = 1 }) {
 		const fontSize = Math.max(FONT_SIZE, MIN_FONT_POINTS / scale);
 		shapes.push(
 			...chartTeeth.map((tooth) => buildNumberShape(tooth, notation, fontSize, colors)),
-			...ORIENTATION_LABELS.map((label) => createText(label, fontSize, colors.mutedForeground)),
+			...listOrientationLabels(possessive).map((label) =>
+				createText(label, fontSize, colors.mutedForeground),
+			),
 		);
 	}
 	return { viewBox: CHART_VIEW_BOX, shapes };

@@ -7,6 +7,7 @@ import {
 } from '@/constants/teeth';
 
 const QUADRANT_SIZE = TOOTH_KINDS.length;
+const EXAMPLE_TOOTH_NUMBER = 3;
 
 /**
  * Locates a tooth in its quadrant.
@@ -82,4 +83,14 @@ export function formatToothList(toothNumbers, notation) {
 	if (key === UPPER_TOOTH_NUMBERS.join()) return 'Upper arch';
 	if (key === LOWER_TOOTH_NUMBERS.join()) return 'Lower arch';
 	return toothNumbers.map((toothNumber) => formatToothLabel(toothNumber, notation)).join(', ');
+}
+
+/**
+ * Gives an example of a notation, because "14" is a different tooth in Universal and FDI.
+ * @param {'universal' | 'fdi' | 'palmer'} notation
+ * @returns {string} For example "Upper right first molar is UR6".
+ */
+export function formatNotationExample(notation) {
+	const label = formatToothLabel(EXAMPLE_TOOTH_NUMBER, notation);
+	return `${getToothName(EXAMPLE_TOOTH_NUMBER)} is ${label}`;
 }

@@ -31,7 +31,7 @@ export default function PhotoViewer({ photos, index, onIndexChange, onDelete }) 
 		<View className="flex-row items-center justify-between px-2" style={barStyle}>
 			<IconButton icon="x" label="Close photo" variant="filled" onPress={handleClose} />
 			<DialogPrimitive.Title asChild>
-				<Text variant="header" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
+				<Text role="heading" variant="header" maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
 					{`${index + 1} of ${photos.length}`}
 				</Text>
 			</DialogPrimitive.Title>

@@ -48,7 +48,9 @@ export function AlertDialog({ title, message, cancelLabel = 'Cancel', onCancel, 
 								keyboardShouldPersistTaps="handled"
 							>
 								<AlertDialogPrimitive.Title asChild>
-									<Text variant="display">{title}</Text>
+									<Text role="heading" variant="display">
+										{title}
+									</Text>
 								</AlertDialogPrimitive.Title>
 								<AlertDialogPrimitive.Description asChild>
 									<Text className="mb-2 text-muted-foreground">{message}</Text>

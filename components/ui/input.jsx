@@ -13,17 +13,16 @@ function getFrameClasses(hasError) {
 }
 
 export function Input({ hasError = false, className, ...props }) {
-	const { colors, scheme } = useTheme();
+	const { scheme } = useTheme();
 
 	return (
 		<TextInput
-			placeholderTextColor={colors.mutedForeground}
 			keyboardAppearance={scheme}
 			textAlignVertical={props.multiline ? 'top' : 'center'}
 			// A font size class would add a line height, which shifts the text of an iOS input.
 			className={mergeClasses(
 				getFrameClasses(hasError),
-				'px-3.5 py-3 font-inter text-[16px] text-foreground',
+				'px-3.5 py-3 font-inter text-[16px] text-foreground placeholder:text-muted-foreground',
 				props.multiline && 'min-h-28',
 				className,
 			)}

@@ -43,7 +43,7 @@ export function Sheet({ title, footer, onClose, children }) {
 						>
 							<View className="flex-row items-center gap-2 py-2 pl-5 pr-3">
 								<DialogPrimitive.Title asChild>
-									<Text variant="header" numberOfLines={2} className="flex-1">
+									<Text role="heading" variant="header" numberOfLines={2} className="flex-1">
 										{title}
 									</Text>
 								</DialogPrimitive.Title>

@@ -20,6 +20,7 @@ export function Toast({ message, isError }) {
 	return (
 		<Animated.View entering={FadeInDown} exiting={FadeOut} style={[FRAME_STYLE, { bottom }]}>
 			<View
+				testID="toast"
 				className={mergeClasses(
 					'max-w-full flex-row items-center gap-2 rounded-3xl px-4 py-3',
 					isError ? 'bg-danger' : 'bg-foreground',

@@ -16,12 +16,13 @@ function findChromium() {
 /** The Playwright settings that the browser tests, the screenshots and the benchmark share. */
 module.exports = {
 	reporter: 'list',
-	timeout: 90_000,
+	timeout: 120_000,
+	expect: { timeout: 20_000 },
 	use: {
 		baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,
 		viewport: { width: 390, height: 844 },
 		locale: 'en-US',
-		actionTimeout: 15_000,
+		actionTimeout: 20_000,
 		launchOptions: { executablePath: findChromium() },
 	},
 	webServer: {

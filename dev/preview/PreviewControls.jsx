@@ -39,8 +39,9 @@ export default function PreviewControls({ preview }) {
 		function handleKeyDown(event) {
 			if (event.altKey && event.code === 'KeyC') setIsOpen((wasOpen) => !wasOpen);
 		}
-		window.addEventListener('keydown', handleKeyDown);
-		return () => window.removeEventListener('keydown', handleKeyDown);
+		// In the capture phase, because a focused text input stops the event.
+		window.addEventListener('keydown', handleKeyDown, true);
+		return () => window.removeEventListener('keydown', handleKeyDown, true);
 	}, []);
 
 	function restartAfter(change) {

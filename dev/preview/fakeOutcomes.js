@@ -14,7 +14,7 @@ export const OUTCOME_CONTROLS = {
 		apply: ({ biometrics }, option) => biometrics.setCapability(BIOMETRIC_CAPABILITIES[option]),
 	},
 	'Biometric prompt': {
-		options: ['success', 'failed', 'cancelled', 'lockout', 'rejected'],
+		options: ['success', 'failed', 'cancelled', 'lockout', 'rejected', 'pending'],
 		apply: ({ biometrics }, option) => biometrics.setOutcome(option),
 	},
 	'Camera and photos': {

@@ -17,7 +17,7 @@ function buildShape({ tag, text, fontFamily, ...attributes }) {
 	const attributeList = Object.entries(attributes).map(
 		([name, value]) => createMarkup` ${toKebabCase(name)}="${value}"`,
 	);
-	return createMarkup`<${tag}${attributeList}>${text?.replace('Your', 'Patient’s')}</${tag}>`;
+	return createMarkup`<${tag}${attributeList}>${text}</${tag}>`;
 }
 
 function buildSvg({ viewBox: { x, y, width, height }, shapes }) {
@@ -62,7 +62,7 @@ export function buildChartSection(chartTeeth, options) {
 
 	return createMarkup`<section>
 		<div class="chart unbroken">
-			${buildSvg(buildChartDrawing({ chartTeeth, colors: PRINT_COLORS, notation }))}
+			${buildSvg(buildChartDrawing({ possessive: 'Patient’s', chartTeeth, colors: PRINT_COLORS, notation }))}
 			${buildLegendLine(Object.keys(TOOTH_STATUS_LABELS), TOOTH_STATUS_LABELS)}
 			${buildLegendLine(marks, TOOTH_MARK_LABELS)}
 		</div>

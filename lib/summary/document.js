@@ -11,21 +11,10 @@ import { buildHistorySection } from '@/lib/summary/historySection';
 import { createMarkup } from '@/lib/summary/markup';
 import { SUMMARY_STYLES } from '@/lib/summary/styles';
 import { joinParts } from '@/lib/text';
-import { formatToothLabel, getToothName } from '@/lib/toothNotation';
+import { formatNotationExample } from '@/lib/toothNotation';
 import { buildChartTeeth } from '@/lib/toothStatus';
 
 const DOCUMENT_TITLE = 'Dental summary';
-const EXAMPLE_TOOTH_NUMBER = 3;
-
-/**
- * Gives an example of a notation, because "14" is a different tooth in Universal and FDI.
- * @param {'universal' | 'fdi' | 'palmer'} notation
- * @returns {string} For example "Upper right first molar is UR6".
- */
-export function formatNotationExample(notation) {
-	const label = formatToothLabel(EXAMPLE_TOOTH_NUMBER, notation);
-	return `${getToothName(EXAMPLE_TOOTH_NUMBER)} is ${label}`;
-}
 
 function buildHeader({ today, locale, notation, includesNotes, includesCosts }) {
 	const omissions = joinParts([!includesNotes && 'notes', !includesCosts && 'costs'], ' and ');

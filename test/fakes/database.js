@@ -10,6 +10,7 @@ import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 export function createFakeDatabase({ initialBytes, onCommit } = {}) {
 	let sqlite = null;
 	let failingWriteNumber = null;
+	let areReadsSuspended = false;
 
 	// A write is a runAsync call or a COMMIT.
 	function countWrite() {
@@ -18,6 +19,7 @@ export function createFakeDatabase({ initialBytes, onCommit } = {}) {
 	}
 
 	function selectRows(sql, params) {
+		if (areReadsSuspended) return new Promise(() => {});
 		if (service.isReadFailing) throw new Error('disk I/O error');
 		const statement = sqlite.prepare(sql, params);
 		try {
@@ -49,7 +51,7 @@ export function createFakeDatabase({ initialBytes, onCommit } = {}) {
 				return { changes: sqlite.run(sql, params).getRowsModified() };
 			}),
 			getAllAsync: requireOpen(selectRows),
-			getFirstAsync: requireOpen((sql, params) => selectRows(sql, params)[0] ?? null),
+			getFirstAsync: requireOpen(async (sql, params) => (await selectRows(sql, params))[0] ?? null),
 			closeAsync: requireOpen(() => {
 				isClosed = true;
 			}),
@@ -84,6 +86,10 @@ export function createFakeDatabase({ initialBytes, onCommit } = {}) {
 			failingWriteNumber = service.writeCount + writeNumber;
 		},
 		failNextWrite: () => service.failNthWrite(1),
+		/** Leaves every later read unanswered, so that a screen stays in its loading state. */
+		suspendReads() {
+			areReadsSuspended = true;
+		},
 		setOpenFailure(isFailing) {
 			service.isOpenFailing = isFailing;
 		},

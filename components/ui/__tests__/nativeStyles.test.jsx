@@ -85,6 +85,12 @@ describe('native styles', () => {
 		expect(input).toHaveStyle({ borderColor: 'rgba(255, 122, 114, 1)' });
 	});
 
+	it('colours a placeholder', async () => {
+		await renderDarkApp('/treatment/new');
+
+		expect(getInput('Cost').props.placeholderTextColor).toBe('rgba(168, 168, 175, 1)');
+	});
+
 	it('themes a sheet in the portal host', async () => {
 		await renderDarkApp('/treatment/new');
 
