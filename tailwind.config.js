@@ -1,5 +1,5 @@
 const { FONT_FAMILIES, THEME_COLORS } = require('./constants/theme');
-const { toKebabCase } = require('./lib/themeVariables');
+const { toKebabCase } = require('./lib/text');
 
 const colorNames = Object.keys(THEME_COLORS.light).map(toKebabCase);
 

@@ -17,9 +17,9 @@ export function discardRestore(stagedRestore, { files }) {
 /**
  * Replaces all records and photos with a staged restore, and keeps the settings.
  *
- * The new photo files arrive before the transaction and the old ones leave after it, so a failure
- * or a kill leaves all of the old data or all of the new. A rejection, always a BackupError, means
- * the old. Either way the staged restore is used up.
+ * The new photo files are moved in before the transaction and the old ones deleted after it, so a
+ * failure or a kill leaves all of the old data or all of the new. A rejection, always a BackupError, means
+ * the old. Either way the staged restore is deleted.
  *
  * @param {object} stagedRestore The result of prepareRestore.
  * @param {{ database: object, files: object }} options

@@ -3,13 +3,13 @@ import { deleteTemporaryEntry } from '@/backup/temporaryFiles';
 import { writeBackupFile } from '@/backup/writer';
 import { BACKUP_FILE_EXTENSION } from '@/constants/backup';
 import { readSnapshot } from '@/database/snapshot';
-import { toCalendarDate } from '@/lib/calendarDates';
+import { padTwoDigits, toCalendarDate } from '@/lib/calendarDates';
 import { getTemporaryDirectory } from '@/lib/storagePaths';
 
 // The seconds keep two backups apart in a directory, where a copy cannot replace a file.
 function createFileName(date) {
 	const timeText = [date.getHours(), date.getMinutes(), date.getSeconds()]
-		.map((value) => String(value).padStart(2, '0'))
+		.map(padTwoDigits)
 		.join('');
 	return `Dentary-${toCalendarDate(date)}-${timeText}${BACKUP_FILE_EXTENSION}`;
 }

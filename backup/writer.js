@@ -32,7 +32,7 @@ function stringifyRecords(snapshot) {
 	return stringifyWithOpenMember(document, 'photos');
 }
 
-async function listPhotoFiles(files, photos) {
+async function measurePhotoFiles(files, photos) {
 	const photoFiles = [];
 	for (const photo of photos) {
 		const uri = getPhotoUri(files, photo.fileName);
@@ -60,7 +60,7 @@ async function readPhotoBase64(files, { uri, sizeBytes }) {
  */
 export async function writeBackupFile(snapshot, uri, { files, onProgress, signal }) {
 	const recordsText = stringifyRecords(snapshot);
-	const photoFiles = await listPhotoFiles(files, snapshot.photos);
+	const photoFiles = await measurePhotoFiles(files, snapshot.photos);
 	const photoBytes = photoFiles.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
 	await assertFreeSpace(files, recordsText.length + photoBytes * BASE64_EXPANSION);
 

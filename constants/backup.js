@@ -1,4 +1,4 @@
-const MEGABYTE = 1_000_000;
+import { MEGABYTE } from '@/constants/units';
 
 export const BACKUP_FORMAT_MARKER = 'dental-backup';
 /** The file's `schemaVersion`. It is independent of the database's version. */

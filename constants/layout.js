@@ -7,3 +7,6 @@ export const ADD_BUTTON_CLEARANCE = 96;
 
 /** Bars and tiles of fixed size stop growing with the system text size at this factor. */
 export const COMPACT_TEXT_MAX_SCALE = 1.3;
+
+/** The margin of the summary PDF's pages, in points. */
+export const PRINT_MARGIN = 36;

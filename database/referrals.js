@@ -10,7 +10,8 @@ import { createListCondition } from '@/database/filters';
 import { readPage } from '@/database/pages';
 import { REFERRALS } from '@/database/tables';
 
-const REFERRAL_COLUMNS = `${createDentalRecordColumns(REFERRALS)},
+/** A referral's fields, `toothNumbers`, `photoCount` and the names of its two providers. */
+export const REFERRAL_COLUMNS = `${createDentalRecordColumns(REFERRALS)},
 	${createProviderNameColumn('specialist_id', 'specialistName')},
 	${createProviderNameColumn('referring_provider_id', 'referringProviderName')}`;
 

@@ -130,7 +130,7 @@ CREATE TABLE settings (
 	tooth_notation TEXT NOT NULL DEFAULT 'universal'
 		CHECK (tooth_notation IN ('universal', 'fdi', 'palmer')),
 	last_backup_at TEXT,
-	first_unsaved_change_at TEXT,
+	backup_needed_since TEXT,
 	last_change_at TEXT
 ) STRICT;
 

@@ -2,13 +2,13 @@ import { createSelectList, updateFields } from '@/database/statements';
 
 const SETTINGS = {
 	name: 'settings',
-	fields: ['lockEnabled', 'lastBackupAt', 'firstUnsavedChangeAt', 'appearance', 'toothNotation'],
+	fields: ['lockEnabled', 'lastBackupAt', 'backupNeededSince', 'appearance', 'toothNotation'],
 };
 
 /**
  * Reads the device's settings.
  * @param {object} database
- * @returns {Promise<object>} `firstUnsavedChangeAt` is the time of the oldest record change that
+ * @returns {Promise<object>} `backupNeededSince` is the time of the oldest record change that
  * no confirmed backup holds, or null.
  */
 export async function getSettings(database) {
@@ -40,8 +40,8 @@ export async function recordBackup(database, { snapshotAt }) {
 		connection.runAsync(
 			`UPDATE settings SET
 				last_backup_at = ?1,
-				first_unsaved_change_at =
-					CASE WHEN last_change_at > ?1 THEN max(first_unsaved_change_at, ?1) END`,
+				backup_needed_since =
+					CASE WHEN last_change_at > ?1 THEN max(backup_needed_since, ?1) END`,
 			[snapshotAt],
 		),
 	);
@@ -61,7 +61,7 @@ export function writeRecordChange(database, task) {
 		await connection.runAsync(
 			`UPDATE settings SET
 				last_change_at = ?1,
-				first_unsaved_change_at = coalesce(first_unsaved_change_at, ?1)`,
+				backup_needed_since = coalesce(backup_needed_since, ?1)`,
 			[timestamp],
 		);
 		return result;
@@ -72,6 +72,6 @@ export function writeRecordChange(database, task) {
  * Forgets the unsaved changes, inside a transaction that discards the changed records.
  * @param {object} connection
  */
-export async function clearUnsavedChanges(connection) {
-	await connection.runAsync('UPDATE settings SET first_unsaved_change_at = NULL', []);
+export async function clearBackupNeeded(connection) {
+	await connection.runAsync('UPDATE settings SET backup_needed_since = NULL', []);
 }

@@ -1,6 +1,6 @@
 import { TOOTH_NUMBERS } from '@/constants/teeth';
 import { deleteUnreferencedPhotoFiles, selectPhotoFileNames } from '@/database/photoFiles';
-import { clearUnsavedChanges } from '@/database/settings';
+import { clearBackupNeeded } from '@/database/settings';
 import { createSelectList, insertRecords } from '@/database/statements';
 import {
 	PHOTOS,
@@ -66,7 +66,7 @@ export async function replaceAllRecords(database, records) {
 		for (const { key, table } of SECTIONS) {
 			await insertRecords(connection, table, allRecords[key] ?? []);
 		}
-		await clearUnsavedChanges(connection);
+		await clearBackupNeeded(connection);
 		return fileNames;
 	});
 	// The write-ahead log still holds the replaced records. A failure here must not fail the commit.

@@ -1,5 +1,5 @@
-// Builds and runs the statements that all tables share. Only names from tables.js are interpolated
-// into SQL; every value is bound.
+// Builds and runs the statements that all tables share. Only table and column names are
+// interpolated into SQL; every value is bound.
 
 // Every call is a native round trip. With 16 columns, a batch binds 8,000 of the 32,766 parameters
 // that SQLite allows.

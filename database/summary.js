@@ -1,26 +1,16 @@
-import {
-	createDentalRecordColumns,
-	createProviderNameColumn,
-	parseToothNumbers,
-} from '@/database/dentalRecords';
+import { parseToothNumbers } from '@/database/dentalRecords';
 import { listProviders } from '@/database/providers';
-import { REFERRALS } from '@/database/tables';
+import { REFERRAL_COLUMNS } from '@/database/referrals';
 import { listRestorations, listTeeth } from '@/database/teeth';
+import { COMPLETED, PENDING } from '@/database/treatmentLists';
 import { TREATMENT_COLUMNS } from '@/database/treatments';
 
-const SELECT_PENDING_TREATMENTS = `
-	SELECT ${TREATMENT_COLUMNS} FROM treatments WHERE status = 'pending'
-	ORDER BY scheduled_date NULLS LAST, scheduled_time, created_at, rowid`;
-
-const SELECT_COMPLETED_TREATMENTS = `
-	SELECT ${TREATMENT_COLUMNS} FROM treatments WHERE status = 'completed'
-	ORDER BY completed_date DESC, created_at DESC, rowid DESC`;
+function createTreatmentQuery({ condition, order }) {
+	return `SELECT ${TREATMENT_COLUMNS} FROM treatments WHERE ${condition} ORDER BY ${order}`;
+}
 
 const SELECT_OPEN_REFERRALS = `
-	SELECT ${createDentalRecordColumns(REFERRALS)},
-		${createProviderNameColumn('specialist_id', 'specialistName')},
-		${createProviderNameColumn('referring_provider_id', 'referringProviderName')}
-	FROM referrals WHERE status != 'closed'
+	SELECT ${REFERRAL_COLUMNS} FROM referrals WHERE status != 'closed'
 	ORDER BY referral_date DESC, created_at DESC, rowid DESC`;
 
 /**
@@ -39,8 +29,8 @@ export function readSummaryRecords(database) {
 		return {
 			teeth: await listTeeth(unqueuedDatabase),
 			restorations: await listRestorations(unqueuedDatabase),
-			pendingTreatments: await selectRecords(SELECT_PENDING_TREATMENTS),
-			completedTreatments: await selectRecords(SELECT_COMPLETED_TREATMENTS),
+			pendingTreatments: await selectRecords(createTreatmentQuery(PENDING)),
+			completedTreatments: await selectRecords(createTreatmentQuery(COMPLETED)),
 			openReferrals: await selectRecords(SELECT_OPEN_REFERRALS),
 			providers: await listProviders(unqueuedDatabase),
 		};

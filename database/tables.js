@@ -1,5 +1,5 @@
 // Each table lists the camelCase `fields` of its records. A column is the field's name in
-// snake_case. `derivedFields` are computed from the record on every write.
+// snake_case. `derivedFields` are computed from the record when it is inserted or saved.
 import { REFERRAL_CATEGORY_LABELS } from '@/constants/referrals';
 import { PROCEDURE_TYPE_LABELS } from '@/constants/treatments';
 import { toCalendarDate } from '@/lib/calendarDates';

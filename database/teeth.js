@@ -51,7 +51,7 @@ export function listRestorations(database) {
 				max(completed_date) AS lastCompletedDate
 			FROM treatments JOIN treatment_teeth ON treatment_id = treatments.id
 			WHERE status = 'completed'
-				AND procedure_type IN ('crown', 'root_canal', 'implant', 'extraction', 'bridge')
+				AND procedure_type IN ('crown', 'root_canal', 'implant', 'bridge')
 			GROUP BY tooth_number, procedure_type ORDER BY tooth_number, procedure_type`,
 			[],
 		);

@@ -5,7 +5,7 @@ import { TREATMENTS } from '@/database/tables';
 import { TREATMENT_COLUMNS } from '@/database/treatments';
 
 // SQLite uses a partial index only for a query that repeats its condition and expressions.
-const PENDING = {
+export const PENDING = {
 	condition: "status = 'pending'",
 	order: 'scheduled_date IS NULL, scheduled_date, scheduled_time, created_at, treatments.rowid',
 };
@@ -13,6 +13,7 @@ const HISTORY = {
 	condition: "status != 'pending'",
 	order: 'history_date DESC, created_at DESC, treatments.rowid DESC',
 };
+export const COMPLETED = { ...HISTORY, condition: `${HISTORY.condition} AND status = 'completed'` };
 
 function listTreatments(database, list, { offset = 0, ...filter }) {
 	const condition = createListCondition(TREATMENTS, filter);
@@ -41,6 +42,16 @@ export function listPendingTreatments(database, options = {}) {
  */
 export function listTreatmentHistory(database, options = {}) {
 	return listTreatments(database, HISTORY, options);
+}
+
+/**
+ * Lists completed treatments, newest first.
+ * @param {object} database
+ * @param {{ toothNumber?: number, offset?: number }} options
+ * @returns {Promise<{ items: object[], nextOffset: number | null }>}
+ */
+export function listCompletedTreatments(database, options) {
+	return listTreatments(database, COMPLETED, options);
 }
 
 /**

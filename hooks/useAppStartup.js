@@ -1,8 +1,6 @@
-import { deleteTemporaryFiles } from '@/backup/temporaryFiles';
+import { openStorage } from '@/backup/openStorage';
 import { FONT_FAMILIES } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
-import { openDatabase } from '@/database/openDatabase';
-import { deleteOrphanedPhotoFiles } from '@/database/photoFiles';
 import { createSettingsQuery } from '@/hooks/useSettings';
 import Feather from '@expo/vector-icons/Feather';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
@@ -25,13 +23,8 @@ const QUERY_DEFAULTS = {
 	mutations: { networkMode: 'always' },
 };
 
-async function openStorage(services) {
-	const database = await openDatabase(services);
-	// A file that resists deletion must not block access to the records; the next launch retries.
-	await Promise.allSettled([
-		deleteOrphanedPhotoFiles(database),
-		deleteTemporaryFiles(services.files),
-	]);
+async function loadStorage(services) {
+	const database = await openStorage(services);
 	const queryClient = new QueryClient({ defaultOptions: QUERY_DEFAULTS });
 	await queryClient.fetchQuery(createSettingsQuery(database));
 	return { database, queryClient };
@@ -49,7 +42,7 @@ export function useAppStartup() {
 
 	useEffect(() => {
 		if (result !== null) return;
-		openStorage(services).then(
+		loadStorage(services).then(
 			(storage) => setResult({ storage }),
 			(error) => setResult({ error }),
 		);

@@ -1,14 +1,15 @@
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
-import { useToday } from '@/context/TodayContext';
+import { useCurrentHour, useToday } from '@/context/TodayContext';
 import { listUpcomingAppointments } from '@/database/appointments';
 import { usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePermissionNotice } from '@/hooks/usePermissionNotice';
-import { buildCalendarEvent } from '@/lib/appointments';
+import { buildCalendarEvent, getEarliestUpcomingTime } from '@/lib/appointments';
 import { useMutation } from '@tanstack/react-query';
 
 export function useUpcomingAppointments() {
-	return usePagedDatabaseQuery('appointments', listUpcomingAppointments, { today: useToday() });
+	const filter = { today: useToday(), earliestTime: getEarliestUpcomingTime(useCurrentHour()) };
+	return usePagedDatabaseQuery('appointments', listUpcomingAppointments, filter);
 }
 
 /** Opens the system's event dialog. Takes the appointment. */

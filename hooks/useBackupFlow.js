@@ -8,7 +8,7 @@ import { useWriteMutation } from '@/hooks/useWriteMutation';
 import { useRef, useState } from 'react';
 
 /**
- * Runs the flows in backup/flows/, one at a time. A flow's context holds the services, `database`,
+ * Runs one flow of backup/flows/ for its caller. A flow's context holds the services, `database`,
  * `dialogs`, `showToast`, `isAppVisible()`, and `runWrite(write)`, which refreshes every open
  * screen after `write`.
  * @returns {{ dialog: ?object, activeFlow: ?Function, startFlow: (flow: Function) => void }}

@@ -73,7 +73,7 @@ export function useCompletionOffers() {
 	}
 
 	return async function offerNextSteps(treatment) {
-		await offerMarkMissing(treatment);
-		await offerNextCleaning(treatment);
+		// The treatment is saved and the offers are optional, so a failed read only omits them.
+		await Promise.allSettled([offerMarkMissing(treatment), offerNextCleaning(treatment)]);
 	};
 }

@@ -6,10 +6,10 @@ import { parseISO } from 'date-fns/parseISO';
 
 /** Tests whether a change has gone BACKUP_REMINDER_DAY_COUNT days without a confirmed backup. */
 export function useIsBackupOverdue() {
-	const { firstUnsavedChangeAt } = useSettings();
+	const { backupNeededSince } = useSettings();
 	const today = useToday();
 
-	if (firstUnsavedChangeAt === null) return false;
-	const dayCount = differenceInCalendarDays(parseISO(today), parseISO(firstUnsavedChangeAt));
+	if (backupNeededSince === null) return false;
+	const dayCount = differenceInCalendarDays(parseISO(today), parseISO(backupNeededSince));
 	return dayCount >= BACKUP_REMINDER_DAY_COUNT;
 }

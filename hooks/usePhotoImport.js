@@ -1,8 +1,8 @@
 import { useDatabase } from '@/context/DatabaseContext';
 import { useServices } from '@/context/ServicesContext';
 import { deleteUnreferencedPhotoFiles } from '@/database/photoFiles';
-import { importPhoto } from '@/database/photoImport';
 import { usePermissionNotice } from '@/hooks/usePermissionNotice';
+import { importPhoto } from '@/lib/photoImport';
 import { formatCount } from '@/lib/text';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
@@ -22,8 +22,8 @@ const PERMISSION_TEXT = {
  * Adds photos to a form's draft, one at a time. When the form unmounts, the files of the photos
  * that were not saved are deleted.
  * @param {(photo: object) => void} onPhotoAdded
- * @returns {{ addPhotos: (source: 'camera' | 'library', maxCount: number) => void,
- *   progress: ?{ index: number, totalCount: number }, errorMessage: ?string }}
+ * @returns {{ importPhotos: (source: 'camera' | 'library', maxCount: number) => void,
+ *   isImporting: boolean, progress: ?{ index: number, totalCount: number }, errorMessage: ?string }}
  */
 export function usePhotoImport(onPhotoAdded) {
 	const services = useServices();
@@ -61,7 +61,7 @@ export function usePhotoImport(onPhotoAdded) {
 		return { failedCount };
 	}
 
-	const { mutate, data, isError } = useMutation({
+	const { mutate, data, isError, isPending } = useMutation({
 		mutationFn: async ({ source, maxCount }) => {
 			const { imagePicker } = services;
 			const { status, uris } =
@@ -81,7 +81,8 @@ export function usePhotoImport(onPhotoAdded) {
 	}
 
 	return {
-		addPhotos: (source, maxCount) => mutate({ source, maxCount }),
+		importPhotos: (source, maxCount) => mutate({ source, maxCount }),
+		isImporting: isPending,
 		progress,
 		errorMessage: getErrorMessage(),
 	};

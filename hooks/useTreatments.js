@@ -2,6 +2,7 @@ import { DELETE_FAILED_MESSAGE, SAVE_FAILED_MESSAGE } from '@/constants/messages
 import { useToday } from '@/context/TodayContext';
 import {
 	countTreatments,
+	listCompletedTreatments,
 	listHistoryByTooth,
 	listPendingTreatments,
 	listTreatmentHistory,
@@ -31,7 +32,12 @@ export function usePendingTreatments(filter) {
 	return usePagedDatabaseQuery('pendingTreatments', listPendingTreatments, filter);
 }
 
-/** @param {{ search?: object, toothNumber?: number }} filter */
+/** @param {{ toothNumber: number }} filter */
+export function useCompletedTreatments(filter) {
+	return usePagedDatabaseQuery('completedTreatments', listCompletedTreatments, filter);
+}
+
+/** @param {{ search?: object }} filter */
 export function useTreatmentHistory(filter) {
 	return usePagedDatabaseQuery('treatmentHistory', listTreatmentHistory, filter);
 }

@@ -1,4 +1,5 @@
 import { REFERRAL_CATEGORY_LABELS } from '@/constants/referrals';
+import { padTwoDigits } from '@/lib/calendarDates';
 import { formatRelativeDay, formatTime } from '@/lib/dateFormats';
 import { joinParts } from '@/lib/text';
 import { formatToothList } from '@/lib/toothNotation';
@@ -17,6 +18,16 @@ export function formatAppointmentTitle({ kind, procedureName, category, toothNum
 	const name =
 		kind === 'referral' ? `${REFERRAL_CATEGORY_LABELS[category]} referral` : procedureName;
 	return joinParts([name, toothNumbers.length > 0 && formatToothList(toothNumbers, notation)]);
+}
+
+/**
+ * Returns the time before which today's appointments count as over. One that began in the previous
+ * hour may still be under way, so it stays.
+ * @param {number} currentHour 0 to 23.
+ * @returns {string} `HH:mm`.
+ */
+export function getEarliestUpcomingTime(currentHour) {
+	return `${padTwoDigits(Math.max(0, currentHour - 1))}:00`;
 }
 
 /**

@@ -3,8 +3,13 @@ import { parseISO } from 'date-fns/parseISO';
 
 const PRECISIONS = ['year', 'month', 'day'];
 
-function padNumber(value, digitCount) {
-	return String(value).padStart(digitCount, '0');
+/**
+ * Formats a month, day, hour or minute as ISO 8601 does.
+ * @param {number} value
+ * @returns {string}
+ */
+export function padTwoDigits(value) {
+	return String(value).padStart(2, '0');
 }
 
 /**
@@ -13,8 +18,8 @@ function padNumber(value, digitCount) {
  * @returns {string} `YYYY-MM-DD`.
  */
 export function toCalendarDate(date) {
-	const year = padNumber(date.getFullYear(), 4);
-	return `${year}-${padNumber(date.getMonth() + 1, 2)}-${padNumber(date.getDate(), 2)}`;
+	const year = String(date.getFullYear()).padStart(4, '0');
+	return `${year}-${padTwoDigits(date.getMonth() + 1)}-${padTwoDigits(date.getDate())}`;
 }
 
 /**
@@ -23,7 +28,7 @@ export function toCalendarDate(date) {
  * @returns {string} `HH:mm`.
  */
 export function toClockTime(date) {
-	return `${padNumber(date.getHours(), 2)}:${padNumber(date.getMinutes(), 2)}`;
+	return `${padTwoDigits(date.getHours())}:${padTwoDigits(date.getMinutes())}`;
 }
 
 /**
@@ -61,7 +66,7 @@ export function isOverdue({ status, scheduledDate }, today) {
  * @param {'year' | 'month' | 'day'} precision
  * @returns {string}
  */
-export function setDatePrecision(value, precision) {
+export function toDatePrecision(value, precision) {
 	const partCount = PRECISIONS.indexOf(precision) + 1;
 	return getPeriodStart(value).split('-').slice(0, partCount).join('-');
 }

@@ -1,7 +1,6 @@
 import { MAX_AMOUNT_CENTS } from '@/constants/limits';
+import { CENTS_PER_UNIT } from '@/constants/units';
 import { getNumberFormatter } from '@/lib/intlFormatters';
-
-const CENTS_PER_UNIT = 100;
 
 // A sign with an optional country prefix ("US$"), an ISO code, or a common abbreviation.
 const CURRENCY =

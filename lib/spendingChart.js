@@ -1,3 +1,4 @@
+import { CENTS_PER_UNIT } from '@/constants/units';
 import { getNumberFormatter } from '@/lib/intlFormatters';
 
 export const BAR_CHART_HEIGHT = 176;
@@ -13,7 +14,6 @@ const MAX_BAR_WIDTH = 36;
 const BAR_WIDTH_RATIO = 0.6;
 const MIN_SEGMENT_HEIGHT = 2;
 const MAX_INTERVAL_COUNT = 4;
-const CENTS_PER_UNIT = 100;
 const THOUSANDS_SUFFIXES = ['', 'k', 'M', 'B', 'T'];
 
 /**

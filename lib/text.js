@@ -17,3 +17,12 @@ export function formatCount(count, singularNoun) {
 export function joinParts(parts, separator = ' · ') {
 	return parts.filter(Boolean).join(separator);
 }
+
+/**
+ * Converts a camelCase name to kebab-case.
+ * @param {string} name For example "mutedForeground".
+ * @returns {string} For example "muted-foreground".
+ */
+export function toKebabCase(name) {
+	return name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
+}

@@ -1,11 +1,4 @@
-/**
- * Converts a colour token's name to its Tailwind name.
- * @param {string} tokenName For example "mutedForeground".
- * @returns {string} For example "muted-foreground".
- */
-export function toKebabCase(tokenName) {
-	return tokenName.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
-}
+import { toKebabCase } from '@/lib/text';
 
 /**
  * Converts colour tokens to CSS variables. Values are RGB channels, so that classes can add opacity.

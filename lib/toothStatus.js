@@ -15,8 +15,8 @@ export function getToothStatus({ isMissing, pendingCount, completedCount }) {
 }
 
 /**
- * Returns a tooth's marks. What was done to a natural tooth left with it, so a missing tooth keeps
- * only an implant, a crown dated on or after that implant, and a bridge.
+ * Returns a tooth's marks. A tooth that is missing or replaced by an implant has no root canal,
+ * and has a crown only if it is dated on or after the implant.
  * @param {{ isMissing: boolean, pendingCount: number }} tooth
  * @param {Record<string, string>} lastDates The latest completed date of each procedure type.
  * @returns {string[]} Keys of TOOTH_MARK_LABELS, in its order.
@@ -24,10 +24,11 @@ export function getToothStatus({ isMissing, pendingCount, completedCount }) {
 export function getToothMarks({ isMissing, pendingCount }, lastDates) {
 	const { crown, root_canal: rootCanal, implant, bridge } = lastDates;
 	const isCrownOnImplant = crown && implant && getPeriodStart(crown) >= getPeriodStart(implant);
+	const isNaturalTooth = !isMissing && !implant;
 	const isShown = {
-		root_canal: !isMissing && rootCanal,
+		root_canal: isNaturalTooth && rootCanal,
 		implant,
-		crown: isMissing ? isCrownOnImplant : crown,
+		crown: isNaturalTooth ? crown : isCrownOnImplant,
 		bridge,
 		pending_work: isMissing && pendingCount > 0,
 	};

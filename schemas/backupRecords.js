@@ -1,6 +1,7 @@
 // The records of a backup file. Each schema drops unknown fields and outputs a stored record.
 // Text has no length limit beyond the format's own, and no rule depends on today's date.
 import { MAX_AMOUNT_CENTS } from '@/constants/limits';
+import { CENTS_PER_UNIT } from '@/constants/units';
 import { toCalendarDate, toClockTime } from '@/lib/calendarDates';
 import {
 	approximateDateField,
@@ -48,7 +49,7 @@ function toLocalDateTime(text) {
 	return `${toCalendarDate(date)}T${toClockTime(date)}`;
 }
 
-function isAppointmentAfterReferral({ appointmentAt, referralDate }) {
+function isAppointmentWithinTolerance({ appointmentAt, referralDate }) {
 	if (appointmentAt === null) return true;
 	const dayCount = differenceInCalendarDays(parseISO(appointmentAt), parseISO(referralDate));
 	return dayCount >= -MAX_TIME_ZONE_SHIFT_DAYS;
@@ -65,9 +66,9 @@ const centsField = mapField(
 	z.number().check(
 		z.nonnegative(),
 		z.lte(MAX_AMOUNT_CENTS / 100),
-		z.refine((amount) => Math.round(amount * 100) / 100 === amount),
+		z.refine((amount) => Math.round(amount * CENTS_PER_UNIT) / CENTS_PER_UNIT === amount),
 	),
-	(amount) => Math.round(amount * 100),
+	(amount) => Math.round(amount * CENTS_PER_UNIT),
 );
 
 /** An ISO 8601 date and time; the output is in UTC. */
@@ -133,7 +134,7 @@ const referralSchema = z
 		createdAt: instantField,
 		updatedAt: instantField,
 	})
-	.check(createRule('appointmentAt', isAppointmentAfterReferral));
+	.check(createRule('appointmentAt', isAppointmentWithinTolerance));
 
 // `fileName` is not read: a restore names every photo file itself.
 const photoSchema = z
@@ -171,6 +172,6 @@ export const BACKUP_RECORD_SCHEMAS = {
  * @returns {object}
  */
 export function toBackupTreatment({ costCents, reimbursedCents, ...fields }) {
-	const toAmount = (cents) => (cents === null ? null : cents / 100);
+	const toAmount = (cents) => (cents === null ? null : cents / CENTS_PER_UNIT);
 	return { ...fields, cost: toAmount(costCents), reimbursedAmount: toAmount(reimbursedCents) };
 }

@@ -1,7 +1,13 @@
+import { PRINT_MARGIN } from '@/constants/layout';
 import { printToFileAsync } from 'expo-print';
 
 // iOS takes its page margins, in points, from this option. Android takes them from `@page` in `html`.
-const IOS_PAGE_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+const IOS_PAGE_MARGINS = {
+	top: PRINT_MARGIN,
+	right: PRINT_MARGIN,
+	bottom: PRINT_MARGIN,
+	left: PRINT_MARGIN,
+};
 
 export function createPrinterService() {
 	return {

@@ -1,5 +1,5 @@
-import { readRestoredData, readSpecDocument } from '@/test/backupHelpers';
 import { createFakeLocale } from '@/test/fakes/locale';
+import { readRestoredData, readSpecDocument } from '@/test/support/device';
 
 function reverseKeys(_key, value) {
 	const isObject = value !== null && typeof value === 'object' && !Array.isArray(value);

@@ -11,7 +11,7 @@ import {
 	readRestoredData,
 	readSpecDocument,
 	restoreContent,
-} from '@/test/backupHelpers';
+} from '@/test/support/device';
 
 let device;
 let oldData;

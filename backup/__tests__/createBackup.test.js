@@ -12,7 +12,7 @@ import {
 	readRestoredData,
 	readSpecDocument,
 	restoreContent,
-} from '@/test/backupHelpers';
+} from '@/test/support/device';
 
 const NOW = new Date('2027-01-11T02:05:09.000Z');
 

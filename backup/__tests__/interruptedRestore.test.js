@@ -1,4 +1,6 @@
 import { BackupError } from '@/backup/errors';
+import { createFakeDatabase } from '@/test/fakes/database';
+import { createFakeFiles } from '@/test/fakes/files';
 import {
 	launchDeviceWithSample,
 	listCacheFiles,
@@ -8,9 +10,7 @@ import {
 	readSpecDocument,
 	restartDevice,
 	restoreContent,
-} from '@/test/backupHelpers';
-import { createFakeDatabase } from '@/test/fakes/database';
-import { createFakeFiles } from '@/test/fakes/files';
+} from '@/test/support/device';
 
 const FILE_METHOD_PATTERN = /^(append|copy|create|delete|getAvailable|getFileSize|move|read|write)/;
 const DATABASE_METHOD_PATTERN = /Async$/;

@@ -6,7 +6,7 @@ import {
 	prepareContent,
 	readFixture,
 	readSpecDocument,
-} from '@/test/backupHelpers';
+} from '@/test/support/device';
 
 const SPEC_BYTES = readFixture('spec-fields-only.dentalbackup');
 const SPEC_COUNTS = { providers: 3, treatments: 5, referrals: 2, photos: 2 };

@@ -8,7 +8,7 @@ import {
 	readFixture,
 	readSpecDocument,
 	restoreContent,
-} from '@/test/backupHelpers';
+} from '@/test/support/device';
 import * as fc from 'fast-check';
 
 const TITLE = 'This file is not a valid backup';

@@ -2,6 +2,8 @@ import { saveProvider } from '@/database/providers';
 import { saveReferral } from '@/database/referrals';
 import { updateTooth } from '@/database/teeth';
 import { saveTreatment } from '@/database/treatments';
+import { createFakeFiles } from '@/test/fakes/files';
+import { createFakeLocale } from '@/test/fakes/locale';
 import {
 	createBackupBytes,
 	createJpegBytes,
@@ -10,16 +12,14 @@ import {
 	readAllData,
 	readRestoredData,
 	storePhoto,
-} from '@/test/backupHelpers';
-import { createFakeFiles } from '@/test/fakes/files';
-import { createFakeLocale } from '@/test/fakes/locale';
+} from '@/test/support/device';
 import {
 	providerFields,
 	referralFields,
 	toothChanges,
 	toothNumber,
 	treatmentFields,
-} from '@/test/recordArbitraries';
+} from '@/test/support/recordArbitraries';
 import * as fc from 'fast-check';
 
 const history = fc.record({

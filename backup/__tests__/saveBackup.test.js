@@ -1,6 +1,6 @@
 import { createBackup } from '@/backup/createBackup';
 import { saveBackupToDirectory } from '@/backup/saveBackup';
-import { launchDevice } from '@/test/backupHelpers';
+import { launchDevice } from '@/test/support/device';
 
 describe('saveBackupToDirectory', () => {
 	let device;

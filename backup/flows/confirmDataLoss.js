@@ -14,8 +14,8 @@ import { countRecords } from '@/database/snapshot';
 export async function confirmDataLoss({ title, message, ...details }, context) {
 	const currentCounts = await countRecords(context.database);
 	// A change to a tooth is in none of the counts.
-	const { firstUnsavedChangeAt } = await getSettings(context.database);
-	const hasData = Object.values(currentCounts).some(Boolean) || firstUnsavedChangeAt !== null;
+	const { backupNeededSince } = await getSettings(context.database);
+	const hasData = Object.values(currentCounts).some(Boolean) || backupNeededSince !== null;
 
 	let isBackedUp = false;
 	while (true) {

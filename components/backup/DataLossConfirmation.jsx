@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 /**
- * The counts at stake, the offer of a backup, and the typed word that enables the action.
+ * The counts of the affected records, the offer of a backup, and the typed word that enables the action.
  * The field has its own state, because props reach a portal a render late. The caller's copy
  * restores it after the lock screen.
  */

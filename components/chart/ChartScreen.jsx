@@ -11,7 +11,7 @@ import { useTreatmentCounts } from '@/hooks/useTreatments';
 import { router } from 'expo-router';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
-// Below this window height, divided by the text scale, the appointment card gives way to the chart.
+// Below this window height, divided by the text scale, the appointment card is omitted.
 const APPOINTMENT_CARD_MIN_HEIGHT = 660;
 
 export default function ChartScreen({ selectedId, onSelect }) {

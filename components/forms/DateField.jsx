@@ -11,13 +11,13 @@ export default function DateField({ label, isApproximateAllowed, ...props }) {
 			label={label}
 			icon="calendar"
 			formatValue={(date) => formatCalendarDate(date, locale)}
-			renderSheet={({ value, choose, close }) => (
+			renderSheet={({ value, chooseValue, closeSheet }) => (
 				<DateSheet
 					title={label}
 					initialDate={value}
 					isApproximateAllowed={isApproximateAllowed}
-					onConfirm={choose}
-					onClose={close}
+					onConfirm={chooseValue}
+					onClose={closeSheet}
 				/>
 			)}
 			{...props}

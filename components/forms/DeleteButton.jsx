@@ -5,7 +5,7 @@ import { formatCount } from '@/lib/text';
 
 /** Asks, deletes `record` through the `deletion` mutation, then closes the form. */
 export default function DeleteButton({ noun, recordName, record, deletion, disabled }) {
-	const { finish } = useDetailHost();
+	const { finishEditing } = useDetailHost();
 	const requestConfirmation = useConfirmation();
 	const label = `Delete ${noun}`;
 
@@ -19,7 +19,7 @@ export default function DeleteButton({ noun, recordName, record, deletion, disab
 			actionLabel: label,
 			isDestructive: true,
 		});
-		if (isConfirmed) deletion.mutate(record, { onSuccess: () => finish() });
+		if (isConfirmed) deletion.mutate(record, { onSuccess: () => finishEditing() });
 	}
 
 	return (

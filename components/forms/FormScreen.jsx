@@ -17,7 +17,7 @@ const CARET_CLEARANCE = 48;
  * resolves to the record's id; if it rejects, the draft stays and the failure is shown.
  */
 export default function FormScreen({ title, form, onSave, children }) {
-	const { finish, setIsDirty } = useDetailHost();
+	const { finishEditing, setIsDirty } = useDetailHost();
 	const { isDirty, isSubmitting } = useFormState({ control: form.control });
 	const { scrollViewRef, contentViewRef, registerFieldView, scrollToFirstError } = useErrorScroll();
 	const [isFieldBusy, setIsFieldBusy] = useState(false);
@@ -35,7 +35,7 @@ export default function FormScreen({ title, form, onSave, children }) {
 		if (isSaveStartedRef.current) return;
 		isSaveStartedRef.current = true;
 		setHasSaveFailed(false);
-		return onSave(values).then(finish, () => {
+		return onSave(values).then(finishEditing, () => {
 			isSaveStartedRef.current = false;
 			setHasSaveFailed(true);
 		});

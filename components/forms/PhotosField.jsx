@@ -9,27 +9,30 @@ import { MAX_PHOTO_COUNT } from '@/constants/limits';
 import { useConfirmation } from '@/context/ConfirmationContext';
 import { useFormScreen } from '@/context/FormScreenContext';
 import { useServices } from '@/context/ServicesContext';
+import { usePhotoDraft } from '@/hooks/usePhotoDraft';
 import { usePhotoImport } from '@/hooks/usePhotoImport';
 import { useEffect, useState } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
 const LIMIT_MESSAGE = `You have reached the limit of ${MAX_PHOTO_COUNT} photos. Delete one to add another.`;
 
+// There is no progress yet while the picker loads the chosen photos, which can take seconds.
+function formatProgress(progress) {
+	return progress
+		? `Adding photo ${progress.index + 1} of ${progress.totalCount}`
+		: 'Getting photos';
+}
+
 /** The photos of a treatment or referral. Additions and deletions take effect on Save. */
 export default function PhotosField({ hint }) {
 	const { haptics } = useServices();
-	const { getValues } = useFormContext();
 	const { setIsFieldBusy } = useFormScreen();
 	const requestConfirmation = useConfirmation();
-	const { value: photos, onChange } = useController({ name: 'photos' }).field;
-	const { addPhotos, progress, errorMessage } = usePhotoImport((photo) =>
-		onChange([...getValues('photos'), photo]),
-	);
+	const { photos, error, addPhoto, removePhoto } = usePhotoDraft();
+	const { importPhotos, isImporting, progress, errorMessage } = usePhotoImport(addPhoto);
 	const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
 	const [viewerIndex, setViewerIndex] = useState(null);
 	const remainingCount = MAX_PHOTO_COUNT - photos.length;
-	const isImporting = progress !== null;
 
 	useEffect(() => setIsFieldBusy(isImporting), [isImporting, setIsFieldBusy]);
 
@@ -41,10 +44,9 @@ export default function PhotosField({ hint }) {
 			isDestructive: true,
 		});
 		if (!isConfirmed) return;
-		const keptPhotos = getValues('photos').filter(({ id }) => id !== photos[index].id);
-		onChange(keptPhotos);
+		removePhoto(photos[index]);
 		if (viewerIndex === null) return;
-		setViewerIndex(keptPhotos.length === 0 ? null : Math.min(index, keptPhotos.length - 1));
+		setViewerIndex(photos.length === 1 ? null : Math.min(index, photos.length - 2));
 	}
 
 	function openViewer(index) {
@@ -59,29 +61,30 @@ export default function PhotosField({ hint }) {
 
 	function chooseSource(source) {
 		setIsSourceSheetOpen(false);
-		addPhotos(source, remainingCount);
+		importPhotos(source, remainingCount);
 	}
 
 	return (
-		<FieldFrame name="photos" label="Photos" hint={remainingCount > 0 ? hint : LIMIT_MESSAGE}>
+		<FieldFrame
+			name="photos"
+			label="Photos"
+			error={error}
+			hint={remainingCount > 0 ? hint : LIMIT_MESSAGE}
+		>
 			<View className="gap-2.5">
 				{photos.length > 0 && (
 					<PhotoGrid photos={photos} onPhotoPress={openViewer} onPhotoLongPress={handleLongPress} />
 				)}
-				{isImporting && (
+				{progress && (
 					<ProgressBar label="Adding photos" fraction={progress.index / progress.totalCount} />
 				)}
 				{errorMessage && <Notice tone="destructive" message={errorMessage} />}
 				<Button
-					label={
-						isImporting
-							? `Adding photo ${progress.index + 1} of ${progress.totalCount}`
-							: 'Add photo'
-					}
+					label={isImporting ? formatProgress(progress) : 'Add photo'}
 					icon="camera"
 					variant="tinted"
 					isBusy={isImporting}
-					disabled={remainingCount === 0}
+					disabled={remainingCount <= 0}
 					onPress={() => setIsSourceSheetOpen(true)}
 				/>
 			</View>

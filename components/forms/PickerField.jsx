@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
 /**
- * A field whose value is chosen in a sheet. `renderSheet({ value, choose, close })` renders that
+ * A field whose value is chosen in a sheet. `renderSheet({ value, chooseValue, closeSheet })` renders that
  * sheet while it is open. An optional value can be cleared. `dependentNames` are the fields whose
  * errors depend on this one.
  */
@@ -24,7 +24,7 @@ export default function PickerField({
 	const { field, fieldState } = useController({ name, rules: { deps: dependentNames } });
 	const [isOpen, setIsOpen] = useState(isInitiallyOpen);
 
-	function choose(nextValue) {
+	function chooseValue(nextValue) {
 		setIsOpen(false);
 		onChange?.(nextValue);
 		field.onChange(nextValue);
@@ -39,9 +39,10 @@ export default function PickerField({
 				placeholder={placeholder}
 				hasError={fieldState.invalid}
 				onPress={() => setIsOpen(true)}
-				onClear={isClearable ? () => choose(null) : undefined}
+				onClear={isClearable ? () => chooseValue(null) : undefined}
 			/>
-			{isOpen && renderSheet({ value: field.value, choose, close: () => setIsOpen(false) })}
+			{isOpen &&
+				renderSheet({ value: field.value, chooseValue, closeSheet: () => setIsOpen(false) })}
 		</FieldFrame>
 	);
 }

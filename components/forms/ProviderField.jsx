@@ -38,21 +38,21 @@ export default function ProviderField({ name, label, isRequired }) {
 			label={label}
 			isRequired={isRequired}
 			formatValue={(id) => providers?.find((provider) => provider.id === id)?.name}
-			renderSheet={({ value, choose, close }) => (
+			renderSheet={({ value, chooseValue, closeSheet }) => (
 				<ProviderSheet
 					title={label}
 					providers={providers ?? []}
 					providerId={value}
-					onSelect={choose}
+					onSelect={chooseValue}
 					onCreate={() => {
-						close();
+						closeSheet();
 						openProviderForm();
 					}}
 					onManage={() => {
-						close();
+						closeSheet();
 						router.push('/providers');
 					}}
-					onClose={close}
+					onClose={closeSheet}
 				/>
 			)}
 		/>

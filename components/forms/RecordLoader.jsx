@@ -10,7 +10,7 @@ import { useDetailHost } from '@/context/DetailHostContext';
  * while it closes.
  */
 export default function RecordLoader({ title, query, deletion, children }) {
-	const { close } = useDetailHost();
+	const { closeDetail } = useDetailHost();
 	const record = query.data ?? deletion?.variables;
 
 	if (record) return children(record);
@@ -23,7 +23,7 @@ export default function RecordLoader({ title, query, deletion, children }) {
 						title={`${title} not found`}
 						message="It may have been deleted, or replaced by a restore."
 						actionLabel="Go back"
-						onAction={close}
+						onAction={closeDetail}
 					/>
 				)}
 			</QueryContent>

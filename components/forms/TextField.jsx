@@ -2,13 +2,24 @@ import FieldFrame from '@/components/forms/FieldFrame';
 import { Input } from '@/components/ui/input';
 import { useController, useFormContext } from 'react-hook-form';
 
-/** With `nextFieldName`, the return key moves on to that field. */
-export default function TextField({ name, label, isRequired, hint, nextFieldName, ...inputProps }) {
+/**
+ * With `nextFieldName`, the return key moves on to that field. `dependentNames` are the fields
+ * whose errors depend on this one.
+ */
+export default function TextField({
+	name,
+	label,
+	isRequired,
+	hint,
+	nextFieldName,
+	dependentNames,
+	...inputProps
+}) {
 	const { setFocus } = useFormContext();
 	const {
 		field: { ref, value, onChange, onBlur },
 		fieldState: { error },
-	} = useController({ name });
+	} = useController({ name, rules: { deps: dependentNames } });
 
 	const returnKeyProps = nextFieldName
 		? {

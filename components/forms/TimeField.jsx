@@ -11,8 +11,8 @@ export default function TimeField({ label, ...props }) {
 			label={label}
 			icon="clock"
 			formatValue={(time) => formatTime(time, locale)}
-			renderSheet={({ value, choose, close }) => (
-				<TimeSheet title={label} initialTime={value} onConfirm={choose} onClose={close} />
+			renderSheet={({ value, chooseValue, closeSheet }) => (
+				<TimeSheet title={label} initialTime={value} onConfirm={chooseValue} onClose={closeSheet} />
 			)}
 			{...props}
 		/>

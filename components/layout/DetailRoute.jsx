@@ -26,11 +26,11 @@ export default function DetailRoute({ List, Detail }) {
 	const host = {
 		isBesideList,
 		setIsDirty,
-		select: (nextId) => {
+		selectRecord: (nextId) => {
 			if (nextId !== id) runGuarded(() => navigation.setParams({ id: nextId }));
 		},
-		close: () => navigation.goBack(),
-		finish: () => {
+		closeDetail: () => navigation.goBack(),
+		finishEditing: () => {
 			isFinishedRef.current = true;
 			navigation.goBack();
 		},
@@ -38,7 +38,7 @@ export default function DetailRoute({ List, Detail }) {
 
 	return (
 		<SplitView
-			list={isBesideList && List && <List selectedId={id} onSelect={host.select} />}
+			list={isBesideList && List && <List selectedId={id} onSelect={host.selectRecord} />}
 			detail={
 				<DetailHostContext key={id} value={host}>
 					<Detail id={id} defaults={defaults} />

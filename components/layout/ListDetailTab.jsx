@@ -29,15 +29,15 @@ export default function ListDetailTab({ List, Detail, entity, placeholder }) {
 	const host = {
 		isBesideList: isWide,
 		setIsDirty,
-		select: selectRecord,
-		close: () => selectRecord(null),
-		finish: (savedId = null) => {
+		selectRecord,
+		closeDetail: () => selectRecord(null),
+		finishEditing: (savedId = null) => {
 			setSelectedId(isWide ? savedId : null);
 			setSaveCount((count) => count + 1);
 		},
 	};
 
-	useBackHandler(useIsFocused() && selectedId !== null, host.close);
+	useBackHandler(useIsFocused() && selectedId !== null, host.closeDetail);
 
 	return (
 		<SplitView

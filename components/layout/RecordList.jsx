@@ -1,6 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 
+// How far beyond the visible area rows are rendered, in points.
+const DRAW_DISTANCE = 200;
+
 /**
  * A virtualised list of `items`, each with a `key` and a `type`. With `pagedQuery`, it loads the
  * next page as the end comes near. It returns to the top when `searchText` changes.
@@ -32,6 +35,7 @@ export default function RecordList({
 			getItemType={(item) => item.type}
 			onEndReached={loadNextPage}
 			onEndReachedThreshold={1}
+			drawDistance={DRAW_DISTANCE}
 			// Anchoring would scroll a record that is saved at the top out of view.
 			maintainVisibleContentPosition={{ disabled: true }}
 			keyboardDismissMode="on-drag"

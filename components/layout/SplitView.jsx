@@ -7,12 +7,14 @@ import { View } from 'react-native';
  */
 export default function SplitView({ list, detail, placeholder }) {
 	const isWide = useIsWideLayout();
-	const narrowListClasses = detail ? 'hidden' : 'flex-1';
+	// The covered list stays laid out; at zero size it would render every row.
+	const narrowListClasses = detail ? 'pointer-events-none invisible absolute inset-0' : 'flex-1';
 
 	return (
 		<View className="flex-1 flex-row">
 			{list && (
 				<View
+					aria-hidden={!isWide && Boolean(detail)}
 					className={isWide ? 'w-[44%] min-w-[340px] border-r border-border' : narrowListClasses}
 				>
 					{list}

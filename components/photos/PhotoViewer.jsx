@@ -1,5 +1,6 @@
 import PhotoPager from '@/components/photos/PhotoPager';
 import { IconButton } from '@/components/ui/icon-button';
+import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
 import { COMPACT_TEXT_MAX_SCALE } from '@/constants/layout';
 import { useIsLocked } from '@/context/LockContext';
@@ -8,8 +9,7 @@ import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useSharePhoto } from '@/hooks/usePhotos';
 import * as DialogPrimitive from '@rn-primitives/dialog';
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const BAR_HEIGHT = 56;
@@ -67,7 +67,7 @@ export default function PhotoViewer({ photos, index, onIndexChange, onDelete }) 
 	return (
 		<DialogPrimitive.Root open={!isLocked} onOpenChange={handleClose} className="absolute">
 			<DialogPrimitive.Portal>
-				<Animated.View entering={FadeIn} exiting={FadeOut} style={StyleSheet.absoluteFill}>
+				<Overlay>
 					<ThemeContext value={THEMES.dark}>
 						<StatusBar style="light" />
 						<View className="flex-1 bg-scrim" style={THEMES.dark.variables}>
@@ -83,7 +83,7 @@ export default function PhotoViewer({ photos, index, onIndexChange, onDelete }) 
 							</DialogPrimitive.Content>
 						</View>
 					</ThemeContext>
-				</Animated.View>
+				</Overlay>
 			</DialogPrimitive.Portal>
 		</DialogPrimitive.Root>
 	);

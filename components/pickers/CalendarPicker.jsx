@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { useToday } from '@/context/TodayContext';
 import { useLocale } from '@/hooks/useLocale';
-import { addCalendarMonths, getPeriodStart } from '@/lib/calendarDates';
+import { addCalendarMonths, getPeriodStart, padTwoDigits } from '@/lib/calendarDates';
 import { formatMonthName } from '@/lib/dateFormats';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -45,7 +45,7 @@ export default function CalendarPicker({ value, precision, onChange }) {
 		year: `${pageYears[0]} – ${pageYears.at(-1)}`,
 	};
 	const monthOptions = Array.from({ length: 12 }, (_, monthIndex) => ({
-		value: `${year}-${String(monthIndex + 1).padStart(2, '0')}`,
+		value: `${year}-${padTwoDigits(monthIndex + 1)}`,
 		label: formatMonthName(monthIndex, locale, 'short'),
 	}));
 

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useToday } from '@/context/TodayContext';
 import { useLocale } from '@/hooks/useLocale';
-import { getDatePrecision, setDatePrecision } from '@/lib/calendarDates';
+import { getDatePrecision, toDatePrecision } from '@/lib/calendarDates';
 import { formatCalendarDate } from '@/lib/dateFormats';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -31,16 +31,18 @@ export default function DateSheet({
 }) {
 	const locale = useLocale();
 	const today = useToday();
-	const [date, setDate] = useState(initialDate ?? today);
-	const precision = getDatePrecision(date);
+	// The chosen date keeps its detail, so that trying a coarser precision can be undone.
+	const [chosenDate, setChosenDate] = useState(initialDate ?? today);
+	const [precision, setPrecision] = useState(getDatePrecision(chosenDate));
+	const date = toDatePrecision(chosenDate, precision);
 	const validationMessage = schema?.safeParse(date).error?.issues[0].message;
 	const errorMessage = validationMessage ?? failureMessage;
 
 	const footer = (
 		<>
 			{errorMessage && <Notice tone="destructive" message={errorMessage} />}
-			<View className="flex-row items-center gap-3">
-				<View className="flex-1">
+			<View className="flex-row flex-wrap items-center justify-end gap-3">
+				<View className="grow">
 					<Text variant="title">{formatCalendarDate(date, locale)}</Text>
 					{date === today && <Text variant="secondary">Today</Text>}
 				</View>
@@ -62,10 +64,10 @@ export default function DateSheet({
 					label="How exactly do you know the date?"
 					options={PRECISION_LABELS}
 					value={precision}
-					onChange={(nextPrecision) => setDate(setDatePrecision(date, nextPrecision))}
+					onChange={setPrecision}
 				/>
 			)}
-			<CalendarPicker key={precision} value={date} precision={precision} onChange={setDate} />
+			<CalendarPicker key={precision} value={date} precision={precision} onChange={setChosenDate} />
 		</Sheet>
 	);
 }

@@ -4,6 +4,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useLocale } from '@/hooks/useLocale';
+import { padTwoDigits } from '@/lib/calendarDates';
 import { formatTime } from '@/lib/dateFormats';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -11,17 +12,13 @@ import { View } from 'react-native';
 const DEFAULT_TIME = '09:00';
 const PERIOD_LABELS = { am: 'AM', pm: 'PM' };
 
-function padNumber(number) {
-	return String(number).padStart(2, '0');
-}
-
 function createHourOption(hour, label) {
-	return { value: padNumber(hour), label, spokenLabel: `Hour ${label}` };
+	return { value: padTwoDigits(hour), label, spokenLabel: `Hour ${label}` };
 }
 
 function listHourOptions(uses24HourClock, period) {
 	if (uses24HourClock) {
-		return Array.from({ length: 24 }, (_, hour) => createHourOption(hour, padNumber(hour)));
+		return Array.from({ length: 24 }, (_, hour) => createHourOption(hour, padTwoDigits(hour)));
 	}
 	const firstHour = period === 'am' ? 0 : 12;
 	return Array.from({ length: 12 }, (_, index) =>
@@ -30,7 +27,7 @@ function listHourOptions(uses24HourClock, period) {
 }
 
 const MINUTE_OPTIONS = Array.from({ length: 12 }, (_, index) => {
-	const minute = padNumber(index * 5);
+	const minute = padTwoDigits(index * 5);
 	return { value: minute, label: minute, spokenLabel: `Minute ${minute}` };
 });
 
@@ -43,7 +40,7 @@ export default function TimeSheet({ title, initialTime, onConfirm, onClose }) {
 
 	function changePeriod(nextPeriod) {
 		const nextHour = (Number(hour) % 12) + (nextPeriod === 'pm' ? 12 : 0);
-		setTime(`${padNumber(nextHour)}:${minute}`);
+		setTime(`${padTwoDigits(nextHour)}:${minute}`);
 	}
 
 	const footer = (

@@ -4,11 +4,11 @@ import PasscodeRemovedNotice from '@/components/lock/PasscodeRemovedNotice';
 import PrivacyScreen from '@/components/lock/PrivacyScreen';
 import AppThemeProvider from '@/components/shell/AppThemeProvider';
 import ConfirmationProvider from '@/components/shell/ConfirmationProvider';
+import OverlayHost from '@/components/shell/OverlayHost';
 import ToastProvider from '@/components/shell/ToastProvider';
 import TodayProvider from '@/components/shell/TodayProvider';
 import { useHideSplash } from '@/hooks/useHideSplash';
 import { useSettings } from '@/hooks/useSettings';
-import { PortalHost } from '@rn-primitives/portal';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -25,12 +25,13 @@ export default function AppShell({ children }) {
 						<LockBoundary>
 							<TodayProvider>
 								<ToastProvider>
-									<ConfirmationProvider>
-										{children}
-										<PrivacyScreen />
-										<PasscodeRemovedNotice />
-										<PortalHost />
-									</ConfirmationProvider>
+									<OverlayHost>
+										<ConfirmationProvider>
+											{children}
+											<PrivacyScreen />
+											<PasscodeRemovedNotice />
+										</ConfirmationProvider>
+									</OverlayHost>
 								</ToastProvider>
 							</TodayProvider>
 						</LockBoundary>

@@ -1,31 +1,35 @@
 import { useServices } from '@/context/ServicesContext';
-import { TodayContext } from '@/context/TodayContext';
+import { CurrentHourContext, TodayContext } from '@/context/TodayContext';
 import { toCalendarDate } from '@/lib/calendarDates';
-import { endOfDay } from 'date-fns/endOfDay';
+import { endOfHour } from 'date-fns/endOfHour';
 import { useEffect, useState } from 'react';
 
-/** Updates today's date at midnight and on return to the foreground. */
+/** Updates today's date and the hour on each full hour, and on return to the foreground. */
 export default function TodayProvider({ children }) {
 	const { appState, clock } = useServices();
-	const [today, setToday] = useState(() => toCalendarDate(clock.getNow()));
+	const [now, setNow] = useState(() => clock.getNow());
 
 	useEffect(() => {
 		let timerId;
 
-		function updateToday() {
-			const now = clock.getNow();
-			setToday(toCalendarDate(now));
+		function updateNow() {
+			const nextNow = clock.getNow();
+			setNow(nextNow);
 			clearTimeout(timerId);
-			timerId = setTimeout(updateToday, endOfDay(now) - now + 1);
+			timerId = setTimeout(updateNow, endOfHour(nextNow) - nextNow + 1);
 		}
 
-		updateToday();
-		const unsubscribe = appState.subscribe(updateToday);
+		updateNow();
+		const unsubscribe = appState.subscribe(updateNow);
 		return () => {
 			clearTimeout(timerId);
 			unsubscribe();
 		};
 	}, [appState, clock]);
 
-	return <TodayContext value={today}>{children}</TodayContext>;
+	return (
+		<TodayContext value={toCalendarDate(now)}>
+			<CurrentHourContext value={now.getHours()}>{children}</CurrentHourContext>
+		</TodayContext>
+	);
 }

@@ -10,17 +10,17 @@ import { useDetailHost } from '@/context/DetailHostContext';
 import { useToothPhotos } from '@/hooks/usePhotos';
 import { useReferrals } from '@/hooks/useReferrals';
 import { useChartTooth } from '@/hooks/useTeeth';
-import { usePendingTreatments, useTreatmentHistory } from '@/hooks/useTreatments';
+import { useCompletedTreatments, usePendingTreatments } from '@/hooks/useTreatments';
 import { getRecordHref } from '@/lib/routes';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
 export default function ToothScreen({ toothNumber }) {
-	const { close, select, isBesideList } = useDetailHost();
+	const { closeDetail, selectRecord, isBesideList } = useDetailHost();
 	const toothQuery = useChartTooth(toothNumber);
 	const queries = {
 		pending: usePendingTreatments({ toothNumber }),
-		history: useTreatmentHistory({ toothNumber }),
+		history: useCompletedTreatments({ toothNumber }),
 		referrals: useReferrals({ toothNumber }),
 		photos: useToothPhotos(toothNumber),
 	};
@@ -28,7 +28,7 @@ export default function ToothScreen({ toothNumber }) {
 
 	// Universal numbers run around the mouth, so stepping wraps from 32 to 1.
 	function selectNeighbor(step) {
-		select(String(TOOTH_NUMBERS.at((toothIndex + step) % TOOTH_NUMBERS.length)));
+		selectRecord(String(TOOTH_NUMBERS.at((toothIndex + step) % TOOTH_NUMBERS.length)));
 	}
 
 	function addTreatment() {
@@ -38,9 +38,9 @@ export default function ToothScreen({ toothNumber }) {
 	return (
 		<Screen
 			title="Tooth"
-			onBack={isBesideList ? undefined : close}
+			onBack={isBesideList ? undefined : closeDetail}
 			leading={
-				isBesideList && <IconButton icon="x" label="Close" variant="filled" onPress={close} />
+				isBesideList && <IconButton icon="x" label="Close" variant="filled" onPress={closeDetail} />
 			}
 			trailing={
 				<>

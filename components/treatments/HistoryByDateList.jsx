@@ -3,11 +3,11 @@ import EmptyHistory from '@/components/treatments/EmptyHistory';
 import TreatmentRow from '@/components/treatments/TreatmentRow';
 import { SectionHeading } from '@/components/ui/section';
 import { useTreatmentHistory } from '@/hooks/useTreatments';
-import { setDatePrecision } from '@/lib/calendarDates';
+import { toDatePrecision } from '@/lib/calendarDates';
 import { buildSectionItems } from '@/lib/listSections';
 
 function buildYearItems(treatments) {
-	const getYear = ({ historyDate }) => setDatePrecision(historyDate, 'year');
+	const getYear = ({ historyDate }) => toDatePrecision(historyDate, 'year');
 	return buildSectionItems(treatments, 'treatment', getYear);
 }
 

@@ -10,6 +10,8 @@ import { Pressable, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
 const RAIL_WIDTH = 44;
+// A percentage would be resolved once and not follow a recycled row. The Svg clips the excess.
+const RAIL_MAX_HEIGHT = 2000;
 const DOT_X = 23;
 const DOT_Y = 22;
 
@@ -23,7 +25,7 @@ function TimelineRail({ isFirst, isLast, isCancelled }) {
 					x1={DOT_X}
 					x2={DOT_X}
 					y1={isFirst ? DOT_Y : 0}
-					y2={isLast ? DOT_Y : '100%'}
+					y2={isLast ? DOT_Y : RAIL_MAX_HEIGHT}
 					stroke={colors.mutedForeground}
 					strokeOpacity={0.3}
 					strokeWidth={2}

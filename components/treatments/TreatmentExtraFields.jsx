@@ -38,8 +38,8 @@ export default function TreatmentExtraFields() {
 				label="Currency"
 				isClearable={false}
 				formatValue={formatCurrencyName}
-				renderSheet={({ value, choose, close }) => (
-					<CurrencySheet currencyCode={value} onSelect={choose} onClose={close} />
+				renderSheet={({ value, chooseValue, closeSheet }) => (
+					<CurrencySheet currencyCode={value} onSelect={chooseValue} onClose={closeSheet} />
 				)}
 			/>
 			<TextField

@@ -52,7 +52,12 @@ export default function TreatmentForm({ treatment, deletion }) {
 			<TeethField label="Teeth" emptyText="Whole mouth" />
 			<ProviderField name="providerId" label="Provider" />
 			<TreatmentScheduleFields />
-			<TextField name="cost" label="Cost" inputMode="decimal" />
+			<TextField
+				name="cost"
+				label="Cost"
+				inputMode="decimal"
+				dependentNames={['reimbursedAmount']}
+			/>
 			<TextField name="notes" label="Notes" multiline />
 			<TreatmentExtraFields />
 			{treatment.id && (

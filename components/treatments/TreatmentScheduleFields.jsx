@@ -10,7 +10,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 /** The status, and the dates that apply to it. */
 export default function TreatmentScheduleFields() {
 	const today = useToday();
-	const { setValue } = useFormContext();
+	const { resetField, setValue } = useFormContext();
 	const [status, scheduledDate, completedDate] = useWatch({
 		name: ['status', 'scheduledDate', 'completedDate'],
 	});
@@ -21,6 +21,7 @@ export default function TreatmentScheduleFields() {
 		if (nextStatus === 'completed' && completedDate === null) {
 			setValue('completedDate', today, { shouldDirty: true });
 		}
+		if (status === 'completed') resetField('completedDate');
 	}
 
 	function handleScheduledDateChange(nextDate) {

@@ -38,6 +38,7 @@ export function AlertDialog({ title, message, cancelLabel = 'Cancel', onCancel, 
 						style={{ paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 }}
 					>
 						<AlertDialogPrimitive.Content
+							collapsable={false}
 							// A new title is a new step: it scrolls to the top and takes the screen reader's focus.
 							key={title}
 							className="w-full max-w-[400px] shrink rounded-[20px] border border-border bg-background"

@@ -5,7 +5,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { formatMonthName } from '@/lib/dateFormats';
 import { View } from 'react-native';
 
-/** A calendar leaf: month and day, or what an approximate `date` has, or an icon for no date. */
+/** Shows the month and day, or what an approximate `date` has, or an icon for no date. */
 export function DateTile({ date, valueClassName }) {
 	const locale = useLocale();
 	const [year, month, day] = date ? date.split('-').map(Number) : [];

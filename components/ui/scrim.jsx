@@ -1,7 +1,7 @@
+import { Overlay } from '@/components/ui/overlay';
 import { useTheme } from '@/context/ThemeContext';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 /**
  * Dims the app beneath a dialog or sheet, and keeps its children above the keyboard.
@@ -11,11 +11,7 @@ export function Scrim({ justifyContent, onPress, children }) {
 	const { variables } = useTheme();
 
 	return (
-		<Animated.View
-			entering={FadeIn.duration(150)}
-			exiting={FadeOut.duration(150)}
-			style={StyleSheet.absoluteFill}
-		>
+		<Overlay>
 			<View className="flex-1 overflow-hidden bg-scrim/60" style={variables}>
 				<KeyboardAvoidingView behavior="padding" style={{ flex: 1, justifyContent }}>
 					<Pressable
@@ -28,6 +24,6 @@ export function Scrim({ justifyContent, onPress, children }) {
 					{children}
 				</KeyboardAvoidingView>
 			</View>
-		</Animated.View>
+		</Overlay>
 	);
 }

@@ -18,6 +18,8 @@ export function SegmentedControl({ label, options, value, onChange }) {
 						className="min-h-11 flex-1 p-[3px] active:opacity-60"
 					>
 						<View
+							// Android drops the radius of a flattened view that later gains a background.
+							collapsable={false}
 							className={mergeClasses(
 								'grow items-center justify-center rounded-md py-1',
 								isChecked && 'bg-background',

@@ -23,7 +23,8 @@ export function Sheet({ title, footer, onClose, children }) {
 	const isWide = useIsWideLayout();
 	const insets = useSafeAreaInsets();
 	const marginTop = insets.top + 12;
-	const maxHeight = useWindowDimensions().height - marginTop;
+	const marginBottom = isWide ? insets.bottom + 12 : 0;
+	const maxHeight = useWindowDimensions().height - marginTop - marginBottom;
 	// The primitive's back handler keeps the callback of its first render.
 	const handleClose = useLatestCallback(onClose);
 
@@ -33,8 +34,14 @@ export function Sheet({ title, footer, onClose, children }) {
 		<DialogPrimitive.Root open={!isLocked} onOpenChange={handleClose} className="absolute">
 			<DialogPrimitive.Portal>
 				<Scrim justifyContent={isWide ? 'center' : 'flex-end'} onPress={handleClose}>
-					<Animated.View entering={FadeInDown.duration(200)} style={[FRAME_STYLE, { marginTop }]}>
+					<Animated.View
+						entering={FadeInDown.duration(200)}
+						style={[FRAME_STYLE, { marginTop, marginBottom }]}
+					>
 						<DialogPrimitive.Content
+							collapsable={false}
+							// The primitive's own handler claims every touch, which stops the content from scrolling.
+							onStartShouldSetResponder={undefined}
 							className={mergeClasses(
 								'shrink border-border bg-background',
 								isWide ? 'rounded-[20px] border' : 'rounded-t-[20px] border-t',
@@ -42,11 +49,14 @@ export function Sheet({ title, footer, onClose, children }) {
 							style={{ maxHeight, paddingBottom: isWide ? 20 : insets.bottom + 16 }}
 						>
 							<View className="flex-row items-center gap-2 py-2 pl-5 pr-3">
-								<DialogPrimitive.Title asChild>
-									<Text role="heading" variant="header" numberOfLines={2} className="flex-1">
-										{title}
-									</Text>
-								</DialogPrimitive.Title>
+								{/* On a phone the primitive ignores asChild and nests the text in its own. */}
+								<View className="flex-1">
+									<DialogPrimitive.Title asChild numberOfLines={2}>
+										<Text role="heading" variant="header">
+											{title}
+										</Text>
+									</DialogPrimitive.Title>
+								</View>
 								<IconButton icon="x" label="Dismiss" variant="filled" onPress={handleClose} />
 							</View>
 							<ScrollView

@@ -1,11 +1,10 @@
 import {
 	addCompletedTreatment,
-	addReferral,
-	addTreatment,
 	getPageIds,
 	openTestDatabase,
 } from '@/database/__tests__/testDatabase';
 import { listUpcomingAppointments } from '@/database/appointments';
+import { addReferral, addTreatment } from '@/test/support/records';
 
 const today = '2027-01-10';
 
@@ -48,7 +47,7 @@ describe('listUpcomingAppointments', () => {
 				category: 'endodontics',
 				date: '2027-01-10',
 				time: '09:30',
-				providerName: 'Specialist',
+				providerName: 'Northgate Endodontics',
 				toothNumbers: [3],
 			},
 		]);

@@ -1,12 +1,8 @@
-import {
-	addReferral,
-	addTreatment,
-	getPageIds,
-	openTestDatabase,
-} from '@/database/__tests__/testDatabase';
+import { getPageIds, openTestDatabase } from '@/database/__tests__/testDatabase';
 import { saveProvider } from '@/database/providers';
 import { listReferrals } from '@/database/referrals';
 import { listPendingTreatments } from '@/database/treatmentLists';
+import { addReferral, addTreatment } from '@/test/support/records';
 
 let database;
 

@@ -1,10 +1,11 @@
-import { addTreatment, openTestDatabase } from '@/database/__tests__/testDatabase';
+import { openTestDatabase } from '@/database/__tests__/testDatabase';
 import { SCHEMA_VERSION } from '@/database/migrations';
 import { openDatabase } from '@/database/openDatabase';
 import { countRecords } from '@/database/snapshot';
 import { listTeeth } from '@/database/teeth';
 import { getTreatment } from '@/database/treatments';
 import { createFakeDatabase } from '@/test/fakes/database';
+import { addTreatment } from '@/test/support/records';
 
 describe('openDatabase', () => {
 	it('creates no records but the teeth', async () => {

@@ -1,16 +1,14 @@
 import {
-	addReferral,
-	addTreatment,
 	createPhotoDraft,
 	getIds,
 	getPageIds,
-	listPhotoFiles,
 	openTestDatabase,
 } from '@/database/__tests__/testDatabase';
 import { deleteOrphanedPhotoFiles, deleteUnreferencedPhotoFiles } from '@/database/photoFiles';
 import { listToothPhotos } from '@/database/photos';
 import { deleteReferral, getReferral } from '@/database/referrals';
 import { deleteTreatment, getTreatment } from '@/database/treatments';
+import { addReferral, addTreatment, listPhotoFiles } from '@/test/support/records';
 
 let database;
 let services;

@@ -1,5 +1,6 @@
-import { addReferral, addTreatment, openTestDatabase } from '@/database/__tests__/testDatabase';
+import { openTestDatabase } from '@/database/__tests__/testDatabase';
 import { deleteProvider, getProvider, listProviders, saveProvider } from '@/database/providers';
+import { addReferral, addTreatment } from '@/test/support/records';
 
 let database;
 

@@ -1,10 +1,5 @@
 import { REFERRAL_CATEGORY_LABELS } from '@/constants/referrals';
-import {
-	addReferral,
-	getPageIds,
-	openTestDatabase,
-	START_TIME,
-} from '@/database/__tests__/testDatabase';
+import { getPageIds, openTestDatabase, START_TIME } from '@/database/__tests__/testDatabase';
 import { saveProvider } from '@/database/providers';
 import {
 	countReferralsByCategory,
@@ -13,6 +8,7 @@ import {
 	listReferrals,
 } from '@/database/referrals';
 import { readSnapshot } from '@/database/snapshot';
+import { addReferral } from '@/test/support/records';
 
 let database;
 

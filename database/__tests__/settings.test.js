@@ -1,6 +1,7 @@
-import { addTreatment, openTestDatabase, START_TIME } from '@/database/__tests__/testDatabase';
+import { openTestDatabase, START_TIME } from '@/database/__tests__/testDatabase';
 import { getSettings, recordBackup, updateSettings } from '@/database/settings';
 import { deleteTreatment } from '@/database/treatments';
+import { addTreatment } from '@/test/support/records';
 
 const SNAPSHOT_TIME = '2027-02-01T12:00:00.000Z';
 const LATER_TIME = '2027-02-01T12:01:00.000Z';
@@ -12,8 +13,8 @@ beforeEach(async () => {
 	({ database, setTime } = await openTestDatabase());
 });
 
-async function getFirstUnsavedChangeAt() {
-	return (await getSettings(database)).firstUnsavedChangeAt;
+async function getBackupNeededSince() {
+	return (await getSettings(database)).backupNeededSince;
 }
 
 describe('getSettings', () => {
@@ -21,7 +22,7 @@ describe('getSettings', () => {
 		expect(await getSettings(database)).toEqual({
 			lockEnabled: false,
 			lastBackupAt: null,
-			firstUnsavedChangeAt: null,
+			backupNeededSince: null,
 			appearance: 'system',
 			toothNotation: 'universal',
 		});
@@ -39,7 +40,7 @@ describe('updateSettings', () => {
 	it('is not an unsaved change', async () => {
 		await updateSettings(database, { appearance: 'dark' });
 
-		expect(await getFirstUnsavedChangeAt()).toBeNull();
+		expect(await getBackupNeededSince()).toBeNull();
 	});
 
 	it('rejects an unknown setting', async () => {
@@ -53,7 +54,7 @@ describe('writeRecordChange', () => {
 		setTime(LATER_TIME);
 		await addTreatment(database);
 
-		expect(await getFirstUnsavedChangeAt()).toBe(START_TIME);
+		expect(await getBackupNeededSince()).toBe(START_TIME);
 	});
 
 	it('counts a deletion as a change', async () => {
@@ -63,7 +64,7 @@ describe('writeRecordChange', () => {
 
 		await deleteTreatment(database, id);
 
-		expect(await getFirstUnsavedChangeAt()).toBe(LATER_TIME);
+		expect(await getBackupNeededSince()).toBe(LATER_TIME);
 	});
 });
 
@@ -75,7 +76,7 @@ describe('recordBackup', () => {
 
 		expect(await getSettings(database)).toMatchObject({
 			lastBackupAt: SNAPSHOT_TIME,
-			firstUnsavedChangeAt: null,
+			backupNeededSince: null,
 		});
 	});
 
@@ -86,6 +87,6 @@ describe('recordBackup', () => {
 
 		await recordBackup(database, { snapshotAt: SNAPSHOT_TIME });
 
-		expect(await getFirstUnsavedChangeAt()).toBe(SNAPSHOT_TIME);
+		expect(await getBackupNeededSince()).toBe(SNAPSHOT_TIME);
 	});
 });

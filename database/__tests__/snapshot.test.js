@@ -1,11 +1,4 @@
-import {
-	addReferral,
-	addTreatment,
-	createPhotoDraft,
-	getPageIds,
-	listPhotoFiles,
-	openTestDatabase,
-} from '@/database/__tests__/testDatabase';
+import { createPhotoDraft, getPageIds, openTestDatabase } from '@/database/__tests__/testDatabase';
 import { getSettings, recordBackup, updateSettings } from '@/database/settings';
 import {
 	countRecords,
@@ -15,6 +8,7 @@ import {
 } from '@/database/snapshot';
 import { updateTooth } from '@/database/teeth';
 import { listPendingTreatments } from '@/database/treatmentLists';
+import { addReferral, addTreatment, listPhotoFiles } from '@/test/support/records';
 
 let database;
 let services;
@@ -103,7 +97,7 @@ describe('replaceAllRecords', () => {
 	it('leaves no unsaved change', async () => {
 		await replaceAllRecords(database, snapshot);
 
-		expect((await getSettings(database)).firstUnsavedChangeAt).toBeNull();
+		expect((await getSettings(database)).backupNeededSince).toBeNull();
 	});
 });
 

@@ -1,9 +1,6 @@
-import {
-	addCompletedTreatment,
-	addTreatment,
-	openTestDatabase,
-} from '@/database/__tests__/testDatabase';
+import { addCompletedTreatment, openTestDatabase } from '@/database/__tests__/testDatabase';
 import { getSpending } from '@/database/spending';
+import { addTreatment } from '@/test/support/records';
 
 let database;
 

@@ -1,11 +1,6 @@
-import {
-	addCompletedTreatment,
-	addReferral,
-	addTreatment,
-	getIds,
-	openTestDatabase,
-} from '@/database/__tests__/testDatabase';
+import { addCompletedTreatment, getIds, openTestDatabase } from '@/database/__tests__/testDatabase';
 import { readSummaryRecords } from '@/database/summary';
+import { addReferral, addTreatment } from '@/test/support/records';
 
 let database;
 

@@ -1,9 +1,6 @@
-import {
-	addCompletedTreatment,
-	addTreatment,
-	openTestDatabase,
-} from '@/database/__tests__/testDatabase';
+import { addCompletedTreatment, openTestDatabase } from '@/database/__tests__/testDatabase';
 import { listRestorations, listTeeth, markTeethMissing, updateTooth } from '@/database/teeth';
+import { addTreatment } from '@/test/support/records';
 
 let database;
 

@@ -1,10 +1,8 @@
 import { openDatabase } from '@/database/openDatabase';
-import { saveProvider } from '@/database/providers';
-import { saveReferral } from '@/database/referrals';
-import { saveTreatment } from '@/database/treatments';
-import { getPhotoDirectory, getPhotoUri } from '@/lib/storagePaths';
+import { getPhotoUri } from '@/lib/storagePaths';
+import { createFakeServices } from '@/test/fakes';
 import { createFakeDatabase } from '@/test/fakes/database';
-import { createFakeServices } from '@/test/fakes/index';
+import { addTreatment } from '@/test/support/records';
 
 /** In America/New_York, where Jest runs, this is the evening of 10 January. */
 export const START_TIME = '2027-01-11T02:00:00.000Z';
@@ -20,29 +18,8 @@ export async function openTestDatabase(databaseService = createFakeDatabase()) {
 	return { services, setTime, database: await openDatabase(services) };
 }
 
-export function addTreatment(database, overrides) {
-	return saveTreatment(database, {
-		procedureName: 'Treatment',
-		procedureType: 'other',
-		status: 'pending',
-		currencyCode: 'USD',
-		...overrides,
-	});
-}
-
 export function addCompletedTreatment(database, overrides) {
 	return addTreatment(database, { status: 'completed', completedDate: '2026-06-01', ...overrides });
-}
-
-export async function addReferral(database, overrides = {}) {
-	return saveReferral(database, {
-		category: 'other',
-		specialistId: overrides.specialistId ?? (await saveProvider(database, { name: 'Specialist' })),
-		reason: 'Assessment',
-		referralDate: '2027-01-05',
-		status: 'received',
-		...overrides,
-	});
 }
 
 /** Stores the file `<id>.jpg` and returns its draft, as a form does. */
@@ -50,10 +27,6 @@ export function createPhotoDraft({ files }, id) {
 	const fileName = `${id}.jpg`;
 	files.setFileBytes(getPhotoUri(files, fileName), Uint8Array.of(0xff, 0xd8));
 	return { id, fileName, width: 800, height: 600 };
-}
-
-export function listPhotoFiles({ files }) {
-	return files.listFileNames(getPhotoDirectory(files));
 }
 
 export function getIds(records) {

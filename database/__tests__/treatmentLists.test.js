@@ -1,6 +1,5 @@
 import {
 	addCompletedTreatment,
-	addTreatment,
 	getPageIds,
 	openTestDatabase,
 } from '@/database/__tests__/testDatabase';
@@ -11,6 +10,7 @@ import {
 	listPendingTreatments,
 	listTreatmentHistory,
 } from '@/database/treatmentLists';
+import { addTreatment } from '@/test/support/records';
 
 let database;
 

@@ -1,7 +1,8 @@
-import { addTreatment, openTestDatabase, START_TIME } from '@/database/__tests__/testDatabase';
+import { openTestDatabase, START_TIME } from '@/database/__tests__/testDatabase';
 import { saveProvider } from '@/database/providers';
 import { readSnapshot } from '@/database/snapshot';
 import { completeTreatment, deleteTreatment, getTreatment } from '@/database/treatments';
+import { addTreatment } from '@/test/support/records';
 
 const LATER_TIME = '2027-02-01T12:00:00.000Z';
 

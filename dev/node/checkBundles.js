@@ -63,3 +63,4 @@ function checkSize() {
 
 checkSources();
 if (CAN_COMPILE_BYTECODE) checkSize();
+else console.log('ios: the size was not checked, because this machine has no Hermes compiler');

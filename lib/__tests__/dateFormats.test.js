@@ -7,7 +7,7 @@ import {
 	formatTime,
 	formatWeekdayName,
 } from '@/lib/dateFormats';
-import { DE_DE, EN_GB, EN_US, normalizeSpaces } from '@/test/locales';
+import { DE_DE, EN_GB, EN_US, normalizeSpaces } from '@/test/support/locales';
 
 describe('formatCalendarDate', () => {
 	it.each([

@@ -1,6 +1,6 @@
 import { MAX_AMOUNT_CENTS } from '@/constants/limits';
 import { formatAmountInput, formatMoney, parseAmount } from '@/lib/money';
-import { DE_DE, EN_GB, EN_US, normalizeSpaces } from '@/test/locales';
+import { DE_DE, EN_GB, EN_US, normalizeSpaces } from '@/test/support/locales';
 import * as fc from 'fast-check';
 
 describe.each([EN_US, EN_GB, DE_DE])('parseAmount in $languageTag', (locale) => {

@@ -1,5 +1,5 @@
 import { buildBarChartLayout, formatGridlineAmount, getYearPage } from '@/lib/spendingChart';
-import { DE_DE, EN_US } from '@/test/locales';
+import { DE_DE, EN_US } from '@/test/support/locales';
 
 // The chart's width on a screen that is 320 points wide.
 const NARROW_WIDTH = 256;

@@ -33,6 +33,12 @@ describe('getToothMarks', () => {
 		expect(getToothMarks(MISSING_TOOTH, { root_canal: '2018', crown: '2018' })).toEqual([]);
 	});
 
+	it('drops the root canal and crown that an implant replaced, also on a present tooth', () => {
+		const lastDates = { root_canal: '2018', crown: '2018', implant: '2025' };
+
+		expect(getToothMarks(PRESENT_TOOTH, lastDates)).toEqual(['implant']);
+	});
+
 	it('drops a crown dated before the implant', () => {
 		const lastDates = { crown: '2025-04-30', implant: '2025-05-01' };
 

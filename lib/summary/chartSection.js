@@ -5,13 +5,13 @@ import { formatCalendarDate } from '@/lib/dateFormats';
 import { buildDetail } from '@/lib/summary/blocks';
 import { createMarkup } from '@/lib/summary/markup';
 import { PRINT_COLORS } from '@/lib/summary/styles';
-import { toKebabCase } from '@/lib/themeVariables';
+import { toKebabCase } from '@/lib/text';
 import { formatToothLabel, formatToothList, getToothName } from '@/lib/toothNotation';
 import { listMarksInUse } from '@/lib/toothStatus';
 
 const NONE_RECORDED = buildDetail('None recorded.');
 
-// The print WebView cannot load the bundled fonts, and the reader is not the patient.
+// The print WebView cannot load the bundled fonts.
 function buildShape({ tag, text, fontFamily, ...attributes }) {
 	if (fontFamily === FONT_FAMILIES.semibold) attributes.fontWeight = 'bold';
 	const attributeList = Object.entries(attributes).map(

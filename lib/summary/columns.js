@@ -12,12 +12,6 @@ function createColumn(title, className, buildCell) {
 	return { title, className, buildCell };
 }
 
-function createTeethColumn({ notation }) {
-	return createColumn('Teeth', 'narrow', ({ toothNumbers }) =>
-		formatToothList(toothNumbers, notation),
-	);
-}
-
 function buildTitledCell(title, ...details) {
 	return createMarkup`<b>${title}</b>${details.map(buildDetail)}`;
 }
@@ -67,7 +61,9 @@ function buildReferralStatusCell({ status, appointmentAt }, { locale }) {
 export function createTreatmentColumns(options) {
 	const columns = [
 		createColumn('Date', 'narrow', (treatment) => buildDateCell(treatment, options)),
-		createTeethColumn(options),
+		createColumn('Teeth', 'narrow', ({ toothNumbers }) =>
+			formatToothList(toothNumbers, options.notation),
+		),
 		createColumn('Treatment', 'fluid', buildProcedureCell),
 		createColumn('Provider', 'wide', ({ providerName }) => providerName),
 	];
@@ -87,7 +83,12 @@ export function createReferralColumns(options) {
 		createColumn('Referred', 'narrow', ({ referralDate }) =>
 			formatCalendarDate(referralDate, options.locale),
 		),
-		createTeethColumn(options),
+		createColumn(
+			'Teeth',
+			'narrow',
+			({ toothNumbers }) =>
+				toothNumbers.length > 0 && formatToothList(toothNumbers, options.notation),
+		),
 		createColumn('Referral', 'fluid', ({ category, reason }) => [
 			buildTitledCell(REFERRAL_CATEGORY_LABELS[category]),
 			createMarkup`<p>${reason}</p>`,

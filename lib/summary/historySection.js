@@ -7,7 +7,7 @@ import { describeToothState } from '@/lib/toothStatus';
 const SECTION_TITLE = 'History by tooth';
 const GENERAL_GROUP_TITLE = 'Whole mouth and many teeth';
 const TOOTH_NOTE_ROW = createMarkup`<div class="row muted">Note on this tooth</div>`;
-// Six covers a bridge from canine to canine. Wider work would bury each tooth's own history.
+// Six covers a bridge from canine to canine. Wider work would repeat under too many teeth.
 const MAX_REPEATED_TOOTH_COUNT = 6;
 
 function isToothSpecific({ toothNumbers }) {

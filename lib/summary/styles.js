@@ -1,3 +1,4 @@
+import { PRINT_MARGIN } from '@/constants/layout';
 import { THEME_COLORS } from '@/constants/theme';
 import { createMarkup } from '@/lib/summary/markup';
 
@@ -18,7 +19,7 @@ export const PRINT_COLORS = {
 // Android takes its page margins from @page. A WebView without margin boxes omits the page number.
 export const SUMMARY_STYLES = createMarkup`
 @page {
-	margin: 36pt;
+	margin: ${PRINT_MARGIN}pt;
 	@bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; }
 }
 * { box-sizing: border-box; margin: 0; }

@@ -1,6 +1,6 @@
 import { getFieldErrors } from '@/schemas/__tests__/getFieldErrors';
 import { createTreatmentSchema, toTreatmentFormValues } from '@/schemas/treatment';
-import { DE_DE, EN_US } from '@/test/locales';
+import { DE_DE, EN_US } from '@/test/support/locales';
 
 const TODAY = '2027-01-10';
 const schema = createTreatmentSchema({ today: TODAY, locale: EN_US });

@@ -1,10 +1,10 @@
-import { readAllData } from '@/test/backupHelpers';
 import {
 	chooseBackupFile,
 	confirmErase,
 	confirmRestore,
 	renderSettings,
-} from '@/test/support/backup';
+} from '@/test/support/backupScreens';
+import { readAllData } from '@/test/support/device';
 import { getControl, openTab, pressControl } from '@/test/support/interactions';
 import { screen } from 'expo-router/testing-library';
 

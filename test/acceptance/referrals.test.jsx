@@ -12,7 +12,7 @@ import { screen } from 'expo-router/testing-library';
 it('check 6: a referral with two photos shows in its section and its photos open', async () => {
 	const { services } = await renderApp({
 		url: '/referrals',
-		prepare: (database) => addProvider(database, { name: 'Northgate' }),
+		prepareData: (database) => addProvider(database, { name: 'Northgate' }),
 	});
 	services.imagePicker.setPhotoCount(2);
 
@@ -36,7 +36,7 @@ it('check 6: a referral with two photos shows in its section and its photos open
 it('check 7: with 20 photos, Add photo is disabled and the limit is explained', async () => {
 	await renderApp({
 		url: '/referral/full',
-		prepare: async (database, services) =>
+		prepareData: async (database, services) =>
 			addReferral(database, { id: 'full', photos: await createPhotos(services, 20) }),
 	});
 
@@ -60,7 +60,7 @@ it('check 12: at 700 pt, Referrals shows the list and the detail side by side', 
 	await renderApp({
 		url: '/referrals',
 		windowSize: { width: 700, height: 1000 },
-		prepare: (database) => addReferral(database),
+		prepareData: (database) => addReferral(database),
 	});
 	expect(screen.getByText('No referral selected')).toBeOnTheScreen();
 

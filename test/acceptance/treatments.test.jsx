@@ -40,7 +40,7 @@ it('check 2: a pending treatment colours its tooth and appears in Pending', asyn
 it('check 3: completing a treatment prompts with today and moves it to the history', async () => {
 	await renderApp({
 		url: '/treatments',
-		prepare: (database) =>
+		prepareData: (database) =>
 			addTreatment(database, {
 				procedureName: 'Crown',
 				procedureType: 'crown',
@@ -77,11 +77,11 @@ it('check 4: a future completed date blocks the save with a field error', async 
 });
 
 it('check 5: a tooth marked missing by a long press stays missing after a restart', async () => {
-	const { restart } = await renderApp();
+	const { restartApp } = await renderApp();
 
 	await longPressControl(/^#17 /);
 	await pressControl('Mark as missing');
-	await restart();
+	await restartApp();
 
 	expect(getControl('#17 Lower left third molar, missing')).toBeOnTheScreen();
 });

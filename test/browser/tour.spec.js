@@ -1,5 +1,5 @@
 import { openScene, SCENES, waitUntilIdle } from '@/dev/browser/scenes';
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
 const BLOCKING_IMPACTS = ['serious', 'critical'];

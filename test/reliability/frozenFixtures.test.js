@@ -3,6 +3,8 @@ import { openDatabase } from '@/database/openDatabase';
 import { getSettings } from '@/database/settings';
 import { countRecords, readSnapshot } from '@/database/snapshot';
 import { listTreatmentHistory } from '@/database/treatmentLists';
+import { createFakeServices } from '@/test/fakes';
+import { createFakeDatabase } from '@/test/fakes/database';
 import {
 	launchDevice,
 	parseJsonBytes,
@@ -10,9 +12,7 @@ import {
 	readRestoredData,
 	readSpecDocument,
 	restoreContent,
-} from '@/test/backupHelpers';
-import { createFakeServices } from '@/test/fakes';
-import { createFakeDatabase } from '@/test/fakes/database';
+} from '@/test/support/device';
 
 const VERSION_1_RECORDS = parseJsonBytes(readFixture('version-1.records.json'));
 

@@ -1,6 +1,6 @@
 import { TOOTH_NUMBERS } from '@/constants/teeth';
-import { launchDevice, listOrphanedPhotoFiles, readAllData } from '@/test/backupHelpers';
 import { command } from '@/test/reliability/modelCommands';
+import { launchDevice, listOrphanedPhotoFiles, readAllData } from '@/test/support/device';
 import * as fc from 'fast-check';
 
 function createEmptyModel() {

@@ -4,14 +4,19 @@ import { deleteProvider, saveProvider } from '@/database/providers';
 import { deleteReferral, getReferral, saveReferral } from '@/database/referrals';
 import { markTeethMissing, updateTooth } from '@/database/teeth';
 import { deleteTreatment, getTreatment, saveTreatment } from '@/database/treatments';
-import { createBackupBytes, restartDevice, restoreContent, storePhoto } from '@/test/backupHelpers';
+import {
+	createBackupBytes,
+	restartDevice,
+	restoreContent,
+	storePhoto,
+} from '@/test/support/device';
 import {
 	providerFields,
 	referralFields,
 	toothChanges,
 	toothNumber,
 	treatmentFields,
-} from '@/test/recordArbitraries';
+} from '@/test/support/recordArbitraries';
 import * as fc from 'fast-check';
 
 const REPOSITORIES = {

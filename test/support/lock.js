@@ -4,13 +4,13 @@ import { renderApp } from '@/test/support/renderApp';
 import { screen } from 'expo-router/testing-library';
 
 /** Takes renderApp's options, and launches with the lock on. Prompts end with `outcome`. */
-export function renderAppWithLock({ outcome = 'success', prepare, ...options } = {}) {
+export function renderAppWithLock({ outcome = 'success', prepareData, ...options } = {}) {
 	return renderApp({
 		...options,
-		prepare: async (database, services) => {
+		prepareData: async (database, services) => {
 			await updateSettings(database, { lockEnabled: true });
 			services.biometrics.setOutcome(outcome);
-			await prepare?.(database, services);
+			await prepareData?.(database, services);
 		},
 	});
 }

@@ -1,7 +1,7 @@
-import { importPhoto } from '@/database/photoImport';
 import { saveProvider } from '@/database/providers';
 import { saveReferral } from '@/database/referrals';
 import { saveTreatment } from '@/database/treatments';
+import { importPhoto } from '@/lib/photoImport';
 import { getPhotoDirectory } from '@/lib/storagePaths';
 
 /** Stores a pending whole-mouth filling, changed by `fields`. Resolves to its id. */

@@ -45,27 +45,32 @@ async function launchApp(services, url) {
  * Launches the whole app through the real router, on fake services and real SQLite.
  * @param {object} [options]
  * @param {string} [options.url]
- * @param {(database: object, services: object) => Promise<void>} [options.prepare] Stores records
+ * @param {(database: object, services: object) => Promise<void>} [options.prepareData] Stores records
  *   and sets outcomes before the launch.
  * @param {object} [options.overrides] Replacement services.
  * @param {{ width: number, height: number }} [options.windowSize]
- * @returns {Promise<{ services: object, database: object, restart: (url?: string) => Promise<void> }>}
+ * @returns {Promise<{ services: object, database: object, restartApp: (url?: string) => Promise<void> }>}
  *   `database` is a second connection, for assertions on what is stored.
  */
-export async function renderApp({ url = '/', prepare, overrides, windowSize = PHONE_SIZE } = {}) {
+export async function renderApp({
+	url = '/',
+	prepareData,
+	overrides,
+	windowSize = PHONE_SIZE,
+} = {}) {
 	jest.useFakeTimers({ now: START_TIME });
 	setWindowSize(windowSize);
 	const services = createFakeServices(overrides);
 	const database = await openDatabase(services);
-	await prepare?.(database, services);
+	await prepareData?.(database, services);
 	await launchApp(services, url);
 
-	async function restart(restartUrl = '/') {
+	async function restartApp(restartUrl = '/') {
 		screen.unmount();
 		await launchApp(services, restartUrl);
 	}
 
-	return { services, database, restart };
+	return { services, database, restartApp };
 }
 
 /** Rotates or resizes the window. */

@@ -1,6 +1,6 @@
 import { getSettings } from '@/database/settings';
 import { getPhotoDirectory } from '@/lib/storagePaths';
-import { pauseNextCall, renderSettings } from '@/test/support/backup';
+import { pauseNextCall, renderSettings } from '@/test/support/backupScreens';
 import { getControl, pressControl, runExternalEvent } from '@/test/support/interactions';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
@@ -163,7 +163,7 @@ describe('saving to a directory', () => {
 		expect(sharing.sharedFiles).toHaveLength(1);
 	});
 
-	it('deletes the file when the user gives up', async () => {
+	it('deletes the file when the user cancels', async () => {
 		const services = await saveToDirectory('cancelled');
 
 		await pressControl('Cancel');

@@ -1,7 +1,7 @@
 import { getSettings, updateSettings } from '@/database/settings';
 import { countRecords } from '@/database/snapshot';
 import { getPhotoDirectory } from '@/lib/storagePaths';
-import { confirmErase, renderSettings } from '@/test/support/backup';
+import { confirmErase, renderSettings } from '@/test/support/backupScreens';
 import {
 	enterText,
 	getControl,

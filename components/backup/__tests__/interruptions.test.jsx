@@ -1,12 +1,12 @@
 import { countRecords } from '@/database/snapshot';
 import { describeOnPlatform } from '@/services/__tests__/platformTests';
-import { readFixture } from '@/test/backupHelpers';
 import {
 	chooseBackupFile,
 	confirmRestore,
 	pauseNextCall,
 	renderSettings,
-} from '@/test/support/backup';
+} from '@/test/support/backupScreens';
+import { readFixture } from '@/test/support/device';
 import { enterText, getInput, pressBackButton, pressControl } from '@/test/support/interactions';
 import { lockApp, renderAppWithLock, settlePrompt } from '@/test/support/lock';
 import { screen } from 'expo-router/testing-library';

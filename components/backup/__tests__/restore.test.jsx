@@ -1,11 +1,11 @@
 import { countRecords } from '@/database/snapshot';
-import { listCacheFiles, readSpecDocument } from '@/test/backupHelpers';
 import {
 	chooseBackupFile,
 	confirmRestore,
 	pauseNextCall,
 	renderSettings,
-} from '@/test/support/backup';
+} from '@/test/support/backupScreens';
+import { listCacheFiles, readSpecDocument } from '@/test/support/device';
 import {
 	enterText,
 	getControl,
@@ -128,7 +128,7 @@ describe('the preview', () => {
 	});
 
 	it('offers no backup on a device without data', async () => {
-		await openPreview(undefined, { prepare: undefined });
+		await openPreview(undefined, { prepareData: undefined });
 
 		expect(screen.getByText('Restore this backup?')).toBeOnTheScreen();
 		expect(screen.queryByText('Back up first')).toBeNull();

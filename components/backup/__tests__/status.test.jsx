@@ -1,6 +1,6 @@
 import { recordBackup } from '@/database/settings';
 import { deleteTreatment } from '@/database/treatments';
-import { renderSettings } from '@/test/support/backup';
+import { renderSettings } from '@/test/support/backupScreens';
 import { openTab, pressControl, runExternalEvent } from '@/test/support/interactions';
 import { addTreatment } from '@/test/support/records';
 import { screen } from 'expo-router/testing-library';
@@ -54,7 +54,7 @@ describe('the backup reminder', () => {
 
 	it('counts a deletion as a change', async () => {
 		const { services } = await renderSettings({
-			prepare: async (database) => {
+			prepareData: async (database) => {
 				const id = await addTreatment(database);
 				await recordBackup(database, { snapshotAt: database.getTimestamp() });
 				await deleteTreatment(database, id);

@@ -26,7 +26,7 @@ describe('the back button', () => {
 	it('closes a confirmation before the viewer beneath it', async () => {
 		await renderApp({
 			url: '/referral/stored',
-			prepare: async (database, services) =>
+			prepareData: async (database, services) =>
 				addReferral(database, { id: 'stored', photos: await createPhotos(services, 1) }),
 		});
 		await pressControl('Photo 1 of 1');

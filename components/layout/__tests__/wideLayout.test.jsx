@@ -14,7 +14,7 @@ function renderTreatments(windowSize) {
 	return renderApp({
 		url: '/treatments',
 		windowSize,
-		async prepare(database) {
+		async prepareData(database) {
 			await addTreatment(database, { id: 'filling' });
 			await addTreatment(database, { procedureName: 'Crown' });
 		},

@@ -132,7 +132,7 @@ describe('content beneath the lock', () => {
 	it('hides the photo viewer, and shows it again after the unlock', async () => {
 		const { services } = await renderAppWithLock({
 			url: '/referrals',
-			prepare: async (database, fakes) =>
+			prepareData: async (database, fakes) =>
 				addReferral(database, { photos: await createPhotos(fakes, 1) }),
 		});
 		await pressControl(/^Northgate Endodontics/);
@@ -183,7 +183,7 @@ describeOnPlatform('android', 'back button', () => {
 		const { services } = await renderAppWithLock({
 			url: '/treatments',
 			windowSize: TABLET_SIZE,
-			prepare: (database) => addTreatment(database, { procedureName: 'Crown' }),
+			prepareData: (database) => addTreatment(database, { procedureName: 'Crown' }),
 		});
 		await pressControl(/^Crown/);
 		await runExternalEvent(() => router.navigate('/settings'));

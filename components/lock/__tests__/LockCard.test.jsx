@@ -18,7 +18,7 @@ const pressLockSwitch = () => pressControl(/ unlock, /, 'switch');
 function renderSettings(capability) {
 	return renderApp({
 		...SETTINGS_ROUTE,
-		prepare: (_database, { biometrics }) => biometrics.setCapability(capability),
+		prepareData: (_database, { biometrics }) => biometrics.setCapability(capability),
 	});
 }
 
@@ -60,11 +60,11 @@ describe('turning the lock on', () => {
 	});
 
 	it('locks the next launch', async () => {
-		const { services, restart } = await renderSettings();
+		const { services, restartApp } = await renderSettings();
 		await pressLockSwitch();
 		services.biometrics.setOutcome('cancelled');
 
-		await restart();
+		await restartApp();
 
 		expect(queryLockScreen()).toBeOnTheScreen();
 	});

@@ -1,18 +1,20 @@
+import { getReferral } from '@/database/referrals';
 import { getTreatment } from '@/database/treatments';
 import {
 	getControl,
 	getControlNames,
 	longPressControl,
+	openTab,
 	pressControl,
 } from '@/test/support/interactions';
 import { addReferral, addTreatment, createPhotos, listPhotoFiles } from '@/test/support/records';
-import { renderApp } from '@/test/support/renderApp';
+import { renderApp, TABLET_SIZE } from '@/test/support/renderApp';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 function renderReferral(photoCount) {
 	return renderApp({
 		url: '/referral/stored',
-		prepare: async (database, services) =>
+		prepareData: async (database, services) =>
 			addReferral(database, { id: 'stored', photos: await createPhotos(services, photoCount) }),
 	});
 }
@@ -57,6 +59,36 @@ describe('adding photos', () => {
 		expect(getControl('Save')).toBeBusy();
 	});
 
+	it('holds Save back while the picker is still loading the chosen photos', async () => {
+		const { services } = await renderReferral(0);
+		services.imagePicker.pickPhotos = () => new Promise(() => {});
+
+		await addFromLibrary(services, 3);
+
+		expect(getControl('Save')).toBeBusy();
+	});
+
+	it('keeps a photo that was saved elsewhere while a tablet draft was open', async () => {
+		const { database, services } = await renderApp({
+			url: '/referrals',
+			windowSize: TABLET_SIZE,
+			prepareData: (preparedDatabase) =>
+				addReferral(preparedDatabase, { id: 'stored', toothNumbers: [3] }),
+		});
+		await pressControl(/^Northgate/);
+		await addFromLibrary(services, 1);
+
+		await openTab('Chart');
+		await pressControl(/^#3 /);
+		await pressControl(/^Northgate/);
+		await addFromLibrary(services, 2);
+		await pressControl('Save');
+		await openTab('Referrals');
+		await pressControl('Save');
+
+		expect((await getReferral(database, 'stored')).photos).toHaveLength(3);
+	});
+
 	it('leaves no copy of the original in the cache', async () => {
 		const { services } = await renderReferral(0);
 
@@ -68,7 +100,7 @@ describe('adding photos', () => {
 	it('stores them on a treatment too', async () => {
 		const { database, services } = await renderApp({
 			url: '/treatment/stored',
-			prepare: (preparedDatabase) => addTreatment(preparedDatabase, { id: 'stored' }),
+			prepareData: (preparedDatabase) => addTreatment(preparedDatabase, { id: 'stored' }),
 		});
 
 		await pressControl(/^More details/);
@@ -114,13 +146,13 @@ describe('photo files', () => {
 
 	it('are deleted at launch when no record refers to them', async () => {
 		const { services } = await renderApp({
-			prepare: (_database, preparedServices) => createPhotos(preparedServices, 1),
+			prepareData: (_database, preparedServices) => createPhotos(preparedServices, 1),
 		});
 
 		expect(await listPhotoFiles(services)).toEqual([]);
 	});
 
-	it('give way to a placeholder when they cannot be loaded', async () => {
+	it('are replaced by a placeholder when they cannot be loaded', async () => {
 		await renderReferral(1);
 
 		fireEvent(screen.getByTestId('photo-image'), 'error', { nativeEvent: { error: 'Not found' } });

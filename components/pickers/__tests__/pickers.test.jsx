@@ -11,9 +11,9 @@ import { addProvider } from '@/test/support/records';
 import { renderApp } from '@/test/support/renderApp';
 import { screen } from 'expo-router/testing-library';
 
-function renderForm(languageTag = 'en-US', prepare = undefined) {
+function renderForm(languageTag = 'en-US', prepareData = undefined) {
 	const overrides = { locale: createFakeLocale(languageTag) };
-	return renderApp({ url: '/treatment/new', overrides, prepare });
+	return renderApp({ url: '/treatment/new', overrides, prepareData });
 }
 
 describe('the date picker', () => {
@@ -41,6 +41,25 @@ describe('the date picker', () => {
 		await pressControl('Done');
 
 		expect(getControl('Completed date, May 2026')).toBeOnTheScreen();
+	});
+
+	it('keeps the day when a coarser precision is tried and undone', async () => {
+		await renderForm();
+
+		await chooseOption('Completed');
+		await chooseOption('Year');
+		await chooseOption('Exact day');
+		await pressControl('Done');
+
+		expect(getControl('Completed date, Jan 10, 2027')).toBeOnTheScreen();
+	});
+
+	it('hides the form from screen readers while it is open', async () => {
+		await renderForm();
+
+		await pressControl(/^Scheduled date,/);
+
+		expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 	});
 
 	it.each([

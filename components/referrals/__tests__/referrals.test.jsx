@@ -6,13 +6,13 @@ import {
 	getControlNames,
 	pressControl,
 } from '@/test/support/interactions';
-import { addProvider, addReferral, addTreatment } from '@/test/support/records';
+import { addReferral } from '@/test/support/records';
 import { renderApp } from '@/test/support/renderApp';
 import { screen } from 'expo-router/testing-library';
 
 function renderEditForm(fields) {
-	const prepare = (database) => addReferral(database, { id: 'stored', ...fields });
-	return renderApp({ url: '/referral/stored', prepare });
+	const prepareData = (database) => addReferral(database, { id: 'stored', ...fields });
+	return renderApp({ url: '/referral/stored', prepareData });
 }
 
 async function chooseAppointment(dayName) {
@@ -29,7 +29,7 @@ describe('the referral list', () => {
 	}
 
 	it('shows each section in category order, with its count', async () => {
-		await renderApp({ url: '/referrals', prepare: addReferrals });
+		await renderApp({ url: '/referrals', prepareData: addReferrals });
 
 		const texts = screen.getAllByText(/^(Orthodontics|Oral Surgery|\d)$/);
 
@@ -42,7 +42,7 @@ describe('the referral list', () => {
 	});
 
 	it('narrows to the referrals that match a search', async () => {
-		await renderApp({ url: '/referrals', prepare: addReferrals });
+		await renderApp({ url: '/referrals', prepareData: addReferrals });
 
 		await enterText('Search referrals', 'wisdom');
 
@@ -52,7 +52,7 @@ describe('the referral list', () => {
 	});
 
 	it('says when a search has no results', async () => {
-		await renderApp({ url: '/referrals', prepare: addReferrals });
+		await renderApp({ url: '/referrals', prepareData: addReferrals });
 
 		await enterText('Search referrals', 'veneer');
 
@@ -103,45 +103,5 @@ describe('the referral form', () => {
 		await pressControl('Save');
 
 		expect(screen.getByText('Choose the referral date or a later date.')).toBeOnTheScreen();
-	});
-});
-
-describe('providers', () => {
-	function renderProviders(prepare) {
-		return renderApp({ url: '/providers', prepare });
-	}
-
-	it('adds one from the empty state', async () => {
-		await renderProviders();
-
-		await pressControl('Add provider');
-		await enterText('Name', 'Dr Okafor');
-		await enterText('Specialty', 'Periodontics');
-		await pressControl('Save');
-
-		expect(getControl('Dr Okafor, Periodontics, Not used yet')).toBeOnTheScreen();
-	});
-
-	it('refuses to delete one in use, counting each record once', async () => {
-		await renderProviders(async (database) => {
-			const providerId = await addProvider(database);
-			await addTreatment(database, { providerId });
-			await addReferral(database, { specialistId: providerId, referringProviderId: providerId });
-		});
-
-		await pressControl(/^Riverside Dental/);
-
-		expect(getControl('Delete provider')).toBeDisabled();
-		expect(screen.getByText(/^Used by 2 records/)).toBeOnTheScreen();
-	});
-
-	it('calls the phone number on a tap', async () => {
-		const { services } = await renderProviders((database) =>
-			addProvider(database, { phone: '+1 202 555 0142' }),
-		);
-
-		await pressControl('Call +1 202 555 0142');
-
-		expect(services.links.calledPhoneNumbers).toEqual(['+1 202 555 0142']);
 	});
 });

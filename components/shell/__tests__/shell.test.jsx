@@ -12,7 +12,7 @@ describe('launch', () => {
 
 	it('shows an error when the database does not open, and retries with the records intact', async () => {
 		const { services } = await renderApp({
-			async prepare(database, preparedServices) {
+			async prepareData(database, preparedServices) {
 				await addTreatment(database, { toothNumbers: [3] });
 				preparedServices.database.setOpenFailure(true);
 			},
@@ -27,7 +27,7 @@ describe('launch', () => {
 
 	it('asks for an update when the database is newer than the app', async () => {
 		await renderApp({
-			prepare: (database) =>
+			prepareData: (database) =>
 				database.write((connection) => connection.execAsync('PRAGMA user_version = 99')),
 		});
 
@@ -67,11 +67,11 @@ describe('failures', () => {
 
 describe('Settings', () => {
 	it('applies the chosen appearance, also after a restart', async () => {
-		const { services, restart } = await renderApp({ url: '/settings' });
+		const { services, restartApp } = await renderApp({ url: '/settings' });
 
 		await pressControl('Appearance, System');
 		await chooseOption('Dark');
-		await restart();
+		await restartApp();
 
 		expect(services.systemUi.appliedTheme).toEqual({
 			appearance: 'dark',

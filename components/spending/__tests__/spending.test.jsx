@@ -9,10 +9,10 @@ const DOLLAR_COST = { completedDate: '2026-03-04', costCents: 120000, reimbursed
 const EURO_COST = { completedDate: '2026-07-24', costCents: 42000, currencyCode: 'EUR' };
 
 function renderSpending(treatments, options) {
-	async function prepare(database) {
+	async function prepareData(database) {
 		for (const treatment of treatments) await addTreatment(database, treatment);
 	}
-	return renderApp({ url: '/spending', prepare, ...options });
+	return renderApp({ url: '/spending', prepareData, ...options });
 }
 
 function measureChart(width) {

@@ -1,6 +1,5 @@
 import { getSettings, updateSettings } from '@/database/settings';
 import { createFakeLocale } from '@/test/fakes/locale';
-import { getSummaryText } from '@/test/summaryText';
 import {
 	chooseOption,
 	getControl,
@@ -9,15 +8,16 @@ import {
 } from '@/test/support/interactions';
 import { addTreatment } from '@/test/support/records';
 import { renderApp } from '@/test/support/renderApp';
+import { getSummaryText } from '@/test/support/summaryText';
 import { screen } from 'expo-router/testing-library';
 
-async function prepare(database) {
+async function prepareData(database) {
 	await updateSettings(database, { toothNotation: 'fdi' });
 	await addTreatment(database, { toothNumbers: [3], costCents: 8640, notes: 'Shade A2' });
 }
 
 function renderSummary(options) {
-	return renderApp({ url: '/summary', prepare, ...options });
+	return renderApp({ url: '/summary', prepareData, ...options });
 }
 
 async function shareSummaryText({ sharing }) {
@@ -124,7 +124,7 @@ it('opens no share sheet after the user has left the screen', async () => {
 
 it('opens no share sheet above the lock screen', async () => {
 	const { services } = await renderSummary({
-		prepare: (database) => updateSettings(database, { lockEnabled: true }),
+		prepareData: (database) => updateSettings(database, { lockEnabled: true }),
 	});
 	const resumePrinter = suspendPrinter(services);
 	await pressControl('Share PDF');

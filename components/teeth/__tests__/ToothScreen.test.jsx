@@ -11,8 +11,8 @@ import { addReferral, addTreatment, createPhotos } from '@/test/support/records'
 import { renderApp } from '@/test/support/renderApp';
 import { screen } from 'expo-router/testing-library';
 
-function renderTooth(prepare) {
-	return renderApp({ url: '/tooth/3', prepare });
+function renderTooth(prepareData) {
+	return renderApp({ url: '/tooth/3', prepareData });
 }
 
 function markMissing(database, missingSince) {
@@ -20,11 +20,12 @@ function markMissing(database, missingSince) {
 }
 
 describe('tooth detail', () => {
-	it('lists pending work, then the history from newest to oldest', async () => {
+	it('lists pending work, then completed work from newest to oldest', async () => {
 		await renderTooth(async (database) => {
 			await addTreatment(database, { toothNumbers: [3], completedDate: '2012' });
 			await addTreatment(database, { toothNumbers: [3], completedDate: '2021-03' });
 			await addTreatment(database, { toothNumbers: [3] });
+			await addTreatment(database, { toothNumbers: [3], status: 'cancelled' });
 			await addTreatment(database, { toothNumbers: [4] });
 		});
 
@@ -50,6 +51,17 @@ describe('tooth detail', () => {
 		});
 
 		expect(getControlNames(/^Photo \d/)).toHaveLength(3);
+	});
+
+	it('shows more photos than one page on request', async () => {
+		await renderTooth(async (database, services) => {
+			await addTreatment(database, { toothNumbers: [3], photos: await createPhotos(services, 16) });
+			await addReferral(database, { toothNumbers: [3], photos: await createPhotos(services, 16) });
+		});
+
+		await pressControl('Show more: Photos');
+
+		expect(getControlNames(/^Photo \d/)).toHaveLength(32);
 	});
 
 	it('steps to the next tooth', async () => {
@@ -129,14 +141,23 @@ describe('a missing tooth', () => {
 });
 
 describe('the whole story of a tooth', () => {
-	async function recordTreatment(typeLabel, year) {
+	async function recordTreatment(typeLabel, year, enterDetails) {
 		await pressControl('Add treatment');
 		await chooseOption(typeLabel);
 		await chooseOption('Completed');
 		await chooseOption('Year');
 		await chooseOption(year);
 		await pressControl('Done');
+		await enterDetails?.();
 		await pressControl('Save');
+	}
+
+	async function enterImplantDetails() {
+		await enterText('Cost', '2,400');
+		await pressControl(/^More details/);
+		await enterText('Reimbursed', '900');
+		await pressControl('Add photo');
+		await pressControl('Take a photo');
 	}
 
 	it('ends as a missing tooth with a crowned implant', async () => {
@@ -147,8 +168,9 @@ describe('the whole story of a tooth', () => {
 		await recordTreatment('Crown', '2018');
 		await recordTreatment('Extraction', '2025');
 		await pressControl('Mark as missing');
-		await recordTreatment('Implant', '2025');
+		await recordTreatment('Implant', '2025', enterImplantDetails);
 		await recordTreatment('Crown', '2026');
+		expect(getControl('Implant, 2025, No provider · 1 photo')).toBeOnTheScreen();
 		await pressControl('Back');
 
 		expect(getControl('#3 Upper right first molar, missing, implant, crown')).toBeOnTheScreen();

@@ -18,8 +18,8 @@ function renderNewForm(options) {
 }
 
 async function renderEditForm(fields, options) {
-	const prepare = (database) => addTreatment(database, { id: 'stored', ...fields });
-	return renderApp({ url: '/treatment/stored', prepare, ...options });
+	const prepareData = (database) => addTreatment(database, { id: 'stored', ...fields });
+	return renderApp({ url: '/treatment/stored', prepareData, ...options });
 }
 
 async function readTreatments(database) {
@@ -155,6 +155,18 @@ describe('costs', () => {
 		expect(await readTreatments(database)).toMatchObject([expectedFields]);
 	});
 
+	it('clears the reimbursement error once the cost is entered', async () => {
+		await renderEditForm();
+		await pressControl(/^More details/);
+		await enterText('Reimbursed', '10');
+		await pressControl('Save');
+		expect(screen.getByText('Enter the cost first.')).toBeOnTheScreen();
+
+		await enterText('Cost', '50');
+
+		expect(screen.queryByText('Enter the cost first.')).toBeNull();
+	});
+
 	it('shows the extra fields at once when one has a value', async () => {
 		await renderEditForm({ costCents: 50000, reimbursedCents: 1000 });
 
@@ -163,8 +175,11 @@ describe('costs', () => {
 });
 
 describe('leaving', () => {
-	it('closes an unchanged form without asking', async () => {
+	it('closes a form whose changes were undone without asking', async () => {
 		await renderEditForm();
+		await chooseOption('Completed');
+		await pressControl('Dismiss');
+		await chooseOption('Pending');
 
 		await pressControl('Close');
 

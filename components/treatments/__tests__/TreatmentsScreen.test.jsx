@@ -16,7 +16,7 @@ import { screen } from 'expo-router/testing-library';
 function renderTreatments(treatments, settings = {}) {
 	return renderApp({
 		url: '/treatments',
-		async prepare(database) {
+		async prepareData(database) {
 			await updateSettings(database, { toothNotation: 'universal', ...settings });
 			for (const fields of treatments) await addTreatment(database, fields);
 		},

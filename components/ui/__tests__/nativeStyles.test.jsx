@@ -28,7 +28,7 @@ beforeEach(() =>
 function renderDarkApp(url) {
 	return renderApp({
 		url,
-		async prepare(database) {
+		async prepareData(database) {
 			await updateSettings(database, { appearance: 'dark' });
 			await addTreatment(database, { toothNumbers: [3], scheduledDate: '2026-12-14' });
 		},

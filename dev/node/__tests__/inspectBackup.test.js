@@ -1,4 +1,4 @@
-import { parseJsonBytes, readFixture, readSpecDocument } from '@/test/backupHelpers';
+import { parseJsonBytes, readFixture, readSpecDocument } from '@/test/support/device';
 import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';

@@ -8,7 +8,7 @@ import { loadSampleData } from '@/dev/sampleData/index';
 import { providerSchema, toProviderFormValues } from '@/schemas/provider';
 import { referralSchema, toReferralFormValues } from '@/schemas/referral';
 import { createTreatmentSchema, toTreatmentFormValues } from '@/schemas/treatment';
-import { EN_US } from '@/test/locales';
+import { EN_US } from '@/test/support/locales';
 
 const today = '2027-01-10';
 
@@ -65,7 +65,7 @@ describe('loadSampleData', () => {
 		const { lastDates } = await listRestorations(await loadDatabase('implant'));
 
 		expect(new Set(lastDates.map(({ procedureType }) => procedureType))).toEqual(
-			new Set(['crown', 'root_canal', 'implant', 'extraction', 'bridge']),
+			new Set(['crown', 'root_canal', 'implant', 'bridge']),
 		);
 	});
 

@@ -3,9 +3,9 @@ import { openTestDatabase } from '@/database/__tests__/testDatabase';
 import { readSummaryRecords } from '@/database/summary';
 import { markTeethMissing, updateTooth } from '@/database/teeth';
 import { buildSummaryHtml } from '@/lib/summary/document';
-import { EN_US } from '@/test/locales';
-import { getSummaryText } from '@/test/summaryText';
+import { EN_US } from '@/test/support/locales';
 import { addProvider, addReferral, addTreatment } from '@/test/support/records';
+import { getSummaryText } from '@/test/support/summaryText';
 
 const BRIDGE = {
 	procedureName: 'Bridge',
@@ -136,6 +136,12 @@ describe('buildSummaryHtml', () => {
 		expect(await buildText()).toContain(
 			'Jan 5, 2027 #3 Endodontics Lingering pain Northgate Endodontics Referred by Riverside Dental Booked Feb 4, 2027 2:15 PM',
 		);
+	});
+
+	it('names no teeth for a referral that has none', async () => {
+		await addReferral(database);
+
+		expect(await buildText()).toContain('Jan 5, 2027 Endodontics');
 	});
 
 	it('lists a provider with the contact details', async () => {

@@ -1,4 +1,4 @@
-import { normalizeSpaces } from '@/test/locales';
+import { normalizeSpaces } from '@/test/support/locales';
 
 /** Returns the words of a summary's HTML, without its styles, drawings and tags. */
 export function getSummaryText(html) {

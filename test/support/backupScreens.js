@@ -10,7 +10,7 @@ async function addRecords(database, services) {
 
 /** Takes renderApp's options, and opens Settings over the records of addRecords. */
 export function renderSettings(options) {
-	return renderApp({ url: '/settings', prepare: addRecords, ...options });
+	return renderApp({ url: '/settings', prepareData: addRecords, ...options });
 }
 
 export async function chooseBackupFile({ documentPicker }, content) {
@@ -31,12 +31,12 @@ export async function confirmErase() {
 /** Holds the next call of a service's method. Returns the function that lets it proceed. */
 export function pauseNextCall(service, methodName) {
 	const method = service[methodName];
-	let resume;
+	let resumeCall;
 	const resumed = new Promise((resolve) => {
-		resume = resolve;
+		resumeCall = resolve;
 	});
 	jest
 		.spyOn(service, methodName)
 		.mockImplementationOnce((...parameters) => resumed.then(() => method(...parameters)));
-	return () => runExternalEvent(resume);
+	return () => runExternalEvent(resumeCall);
 }

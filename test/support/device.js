@@ -1,9 +1,7 @@
 import { commitRestore } from '@/backup/commitRestore';
 import { createBackup } from '@/backup/createBackup';
+import { openStorage } from '@/backup/openStorage';
 import { prepareRestore } from '@/backup/prepareRestore';
-import { deleteTemporaryFiles } from '@/backup/temporaryFiles';
-import { openDatabase } from '@/database/openDatabase';
-import { deleteOrphanedPhotoFiles } from '@/database/photoFiles';
 import { readSnapshot } from '@/database/snapshot';
 import { loadSampleData } from '@/dev/sampleData';
 import { getPhotoDirectory, getPhotoUri } from '@/lib/storagePaths';
@@ -14,7 +12,7 @@ import path from 'node:path';
 
 /** Returns the bytes of a file in test/fixtures/. */
 export function readFixture(fileName) {
-	return new Uint8Array(fs.readFileSync(path.join(__dirname, 'fixtures', fileName)));
+	return new Uint8Array(fs.readFileSync(path.join(__dirname, '../fixtures', fileName)));
 }
 
 /** Returns the parsed backup that uses only the format's original fields, after `edit`. */
@@ -41,9 +39,7 @@ export function createJpegBytes(content) {
  */
 export async function launchDevice(overrides) {
 	const services = createFakeServices(overrides);
-	const database = await openDatabase(services);
-	await deleteOrphanedPhotoFiles(database);
-	await deleteTemporaryFiles(services.files);
+	const database = await openStorage(services);
 	return { ...services, database, databaseService: services.database };
 }
 

@@ -3,7 +3,7 @@ import { MAX_AMOUNT_CENTS } from '@/constants/limits';
 import { REFERRAL_CATEGORY_LABELS, REFERRAL_STATUS_LABELS } from '@/constants/referrals';
 import { TOOTH_NUMBERS } from '@/constants/teeth';
 import { PROCEDURE_TYPE_LABELS, TREATMENT_STATUS_LABELS } from '@/constants/treatments';
-import { createJpegBytes } from '@/test/backupHelpers';
+import { createJpegBytes } from '@/test/support/device';
 import * as fc from 'fast-check';
 
 const JSON_SYNTAX = ['"', '\\', '\n', '\u2028', '\ufeff', '{', '}', '"dataBase64":"', "'", '%'];

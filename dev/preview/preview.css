@@ -1,0 +1,8 @@
+/*
+ * A phone keeps the screens beneath the current one laid out. The browser's navigator removes them
+ * from the layout, which makes their lists lose the scroll position and render every row.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+	display: flex !important;
+	visibility: hidden;
+}
