@@ -40,6 +40,8 @@ function createProject(platform, ignoredPatterns) {
 
 module.exports = {
 	testTimeout: 60_000,
+	// Each screen suite loads the whole app, so a worker that is never restarted grows by gigabytes.
+	workerIdleMemoryLimit: '1GB',
 	projects: [
 		createProject('ios', ['\\.android\\.test\\.']),
 		createProject(

@@ -1,10 +1,10 @@
 import { useConfirmation } from '@/context/ConfirmationContext';
 import { useDatabase } from '@/context/DatabaseContext';
 import { useToday } from '@/context/TodayContext';
+import { useToothNotation } from '@/context/ToothNotationContext';
 import { listTeeth } from '@/database/teeth';
 import { hasPendingCleaning } from '@/database/treatmentLists';
 import { useLocale } from '@/hooks/useLocale';
-import { useToothNotation } from '@/hooks/useSettings';
 import { useMarkTeethMissing } from '@/hooks/useTeeth';
 import { useScheduleCleaning } from '@/hooks/useTreatments';
 import { getNextCleaningDate, listExtractedTeeth } from '@/lib/completionOffers';

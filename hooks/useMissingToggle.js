@@ -1,5 +1,5 @@
 import { useConfirmation } from '@/context/ConfirmationContext';
-import { useToothNotation } from '@/hooks/useSettings';
+import { useToothNotation } from '@/context/ToothNotationContext';
 import { useUpdateTooth } from '@/hooks/useTeeth';
 import { formatCount } from '@/lib/text';
 import { formatToothTitle } from '@/lib/toothNotation';

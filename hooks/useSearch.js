@@ -1,4 +1,4 @@
-import { useToothNotation } from '@/hooks/useSettings';
+import { useToothNotation } from '@/context/ToothNotationContext';
 import { useState } from 'react';
 
 /** Holds a search field's text. `search` is the list filter, and undefined while the text is blank. */

@@ -13,12 +13,6 @@ export function useSettings() {
 	return useQuery(createSettingsQuery(useDatabase())).data;
 }
 
-/** Returns the chosen tooth notation, without rendering again when another setting changes. */
-export function useToothNotation() {
-	const select = (settings) => settings.toothNotation;
-	return useQuery({ ...createSettingsQuery(useDatabase()), select }).data;
-}
-
 export function useUpdateSettings() {
 	return useWriteMutation(updateSettings, { errorMessage: SAVE_FAILED_MESSAGE });
 }

@@ -1,5 +1,11 @@
 import { getPhotoDirectory, getPhotoUri } from '@/lib/storagePaths';
 
+// The copy still holds the location in its EXIF data. Android can also return a content:// URI,
+// which is the user's original.
+async function deletePickerCopy(files, uri) {
+	if (uri.startsWith('file:')) await files.deleteEntry(uri).catch(() => {});
+}
+
 /**
  * Re-encodes a picked image into the photo directory. The file has no row until its form is saved.
  * @param {{ files: object, ids: object, imageProcessor: object }} services
@@ -9,8 +15,7 @@ import { getPhotoDirectory, getPhotoUri } from '@/lib/storagePaths';
 export async function importPhoto({ files, ids, imageProcessor }, sourceUri) {
 	const { uri, width, height } = await imageProcessor
 		.encodeJpeg(sourceUri)
-		// The source is the picker's cache copy, which still holds the location in its EXIF data.
-		.finally(() => files.deleteEntry(sourceUri).catch(() => {}));
+		.finally(() => deletePickerCopy(files, sourceUri));
 	const id = ids.createId();
 	const fileName = `${id}.jpg`;
 	await files.createDirectory(getPhotoDirectory(files));

@@ -24,8 +24,14 @@ export function createDirectoryPickerService() {
 			const directory = new Directory(directoryUri);
 			// A document provider's URI need not contain the file name, so the copy is the new entry.
 			const previousUris = new Set(directory.list().map((entry) => entry.uri));
-			await new File(fileUri).copy(directory);
-			return directory.list().find((entry) => !previousUris.has(entry.uri))?.size ?? null;
+			const source = new File(fileUri);
+			await source.copy(directory);
+			const newSizes = directory
+				.list()
+				.filter((entry) => !previousUris.has(entry.uri))
+				.map((entry) => entry.size);
+			// A sync app may have added another file meanwhile.
+			return newSizes.includes(source.size) ? source.size : (newSizes[0] ?? null);
 		},
 	};
 }

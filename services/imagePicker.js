@@ -9,7 +9,10 @@ function toPickResult({ canceled, assets }) {
 	return { status: 'picked', uris: assets.map((asset) => asset.uri) };
 }
 
-/** Each returned URI is a copy in the cache that still has its EXIF data. The caller deletes it. */
+/**
+ * A returned `file:` URI is a temporary copy with its EXIF data, which the caller deletes. For a file
+ * of unknown type, Android returns the `content:` URI of the user's original.
+ */
 export function createImagePickerService() {
 	return {
 		async takePhoto() {

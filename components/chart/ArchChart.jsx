@@ -1,6 +1,6 @@
 import Drawing from '@/components/chart/Drawing';
 import { useTheme } from '@/context/ThemeContext';
-import { useToothNotation } from '@/hooks/useSettings';
+import { useToothNotation } from '@/context/ToothNotationContext';
 import { buildChartDrawing } from '@/lib/chartDrawings';
 import { CHART_VIEW_BOX, findNearestTooth, getToothLayout } from '@/lib/chartGeometry';
 import { useRef, useState } from 'react';

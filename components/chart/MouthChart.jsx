@@ -1,8 +1,8 @@
 import ArchChart from '@/components/chart/ArchChart';
 import ChartSummary from '@/components/chart/ChartSummary';
 import { useServices } from '@/context/ServicesContext';
+import { useToothNotation } from '@/context/ToothNotationContext';
 import { useMissingToggle } from '@/hooks/useMissingToggle';
-import { useToothNotation } from '@/hooks/useSettings';
 import { getChartScale } from '@/lib/chartGeometry';
 import { formatToothTitle } from '@/lib/toothNotation';
 import { describeToothState } from '@/lib/toothStatus';

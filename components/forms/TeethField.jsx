@@ -4,7 +4,7 @@ import TeethSheet from '@/components/pickers/TeethSheet';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useTheme } from '@/context/ThemeContext';
-import { useToothNotation } from '@/hooks/useSettings';
+import { useToothNotation } from '@/context/ToothNotationContext';
 import { useChartTeeth } from '@/hooks/useTeeth';
 import { buildChartDrawing } from '@/lib/chartDrawings';
 import { formatToothList, formatToothTitle } from '@/lib/toothNotation';

@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { COMPACT_TEXT_MAX_SCALE } from '@/constants/layout';
 import { LOWER_TOOTH_NUMBERS, TOOTH_NUMBERS, UPPER_TOOTH_NUMBERS } from '@/constants/teeth';
-import { useToothNotation } from '@/hooks/useSettings';
+import { useToothNotation } from '@/context/ToothNotationContext';
 import { getChartScale } from '@/lib/chartGeometry';
 import { formatToothTitle } from '@/lib/toothNotation';
 import { useWindowDimensions, View } from 'react-native';

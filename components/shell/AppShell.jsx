@@ -7,6 +7,7 @@ import ConfirmationProvider from '@/components/shell/ConfirmationProvider';
 import OverlayHost from '@/components/shell/OverlayHost';
 import ToastProvider from '@/components/shell/ToastProvider';
 import TodayProvider from '@/components/shell/TodayProvider';
+import { ToothNotationContext } from '@/context/ToothNotationContext';
 import { useHideSplash } from '@/hooks/useHideSplash';
 import { useSettings } from '@/hooks/useSettings';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,7 +15,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 /** Provides what every screen shares, and the layers above the screens: dialogs, toasts, the lock. */
 export default function AppShell({ children }) {
-	const { appearance, lockEnabled } = useSettings();
+	const { appearance, lockEnabled, toothNotation } = useSettings();
 	useHideSplash();
 
 	return (
@@ -23,17 +24,19 @@ export default function AppShell({ children }) {
 				<AppThemeProvider appearance={appearance}>
 					<LockProvider isEnabled={lockEnabled}>
 						<LockBoundary>
-							<TodayProvider>
-								<ToastProvider>
-									<OverlayHost>
-										<ConfirmationProvider>
-											{children}
-											<PrivacyScreen />
-											<PasscodeRemovedNotice />
-										</ConfirmationProvider>
-									</OverlayHost>
-								</ToastProvider>
-							</TodayProvider>
+							<ToothNotationContext value={toothNotation}>
+								<TodayProvider>
+									<ToastProvider>
+										<OverlayHost>
+											<ConfirmationProvider>
+												{children}
+												<PrivacyScreen />
+												<PasscodeRemovedNotice />
+											</ConfirmationProvider>
+										</OverlayHost>
+									</ToastProvider>
+								</TodayProvider>
+							</ToothNotationContext>
 						</LockBoundary>
 					</LockProvider>
 				</AppThemeProvider>

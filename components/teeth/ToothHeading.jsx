@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/text';
 import { TOOTH_MARK_LABELS } from '@/constants/chart';
 import { TOOTH_NOTATION_LABELS } from '@/constants/settings';
 import { useTheme } from '@/context/ThemeContext';
-import { useToothNotation } from '@/hooks/useSettings';
+import { useToothNotation } from '@/context/ToothNotationContext';
 import { buildToothDrawing } from '@/lib/chartDrawings';
 import { joinParts } from '@/lib/text';
 import { formatToothNumber, formatToothTitle } from '@/lib/toothNotation';

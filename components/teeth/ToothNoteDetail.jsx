@@ -1,8 +1,8 @@
 import FormScreen from '@/components/forms/FormScreen';
 import RecordLoader from '@/components/forms/RecordLoader';
 import TextField from '@/components/forms/TextField';
+import { useToothNotation } from '@/context/ToothNotationContext';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { useToothNotation } from '@/hooks/useSettings';
 import { useChartTooth, useSaveToothNote } from '@/hooks/useTeeth';
 import { parseToothNumber } from '@/lib/routes';
 import { formatToothTitle } from '@/lib/toothNotation';

@@ -2,7 +2,7 @@ import SearchableList from '@/components/layout/SearchableList';
 import EmptyHistory from '@/components/treatments/EmptyHistory';
 import TimelineRow from '@/components/treatments/TimelineRow';
 import { SectionHeading } from '@/components/ui/section';
-import { useToothNotation } from '@/hooks/useSettings';
+import { useToothNotation } from '@/context/ToothNotationContext';
 import { useHistoryByTooth } from '@/hooks/useTreatments';
 import { buildSectionItems } from '@/lib/listSections';
 import { formatToothTitle } from '@/lib/toothNotation';

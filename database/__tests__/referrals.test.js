@@ -94,7 +94,7 @@ describe('listReferrals', () => {
 
 describe('countReferralsByCategory', () => {
 	beforeEach(async () => {
-		await addReferral(database, { category: 'endodontics', reason: 'Pain' });
+		await addReferral(database, { category: 'endodontics', reason: 'Abscess' });
 		await addReferral(database, { category: 'endodontics' });
 		await addReferral(database, { category: 'pediatric' });
 	});
@@ -104,7 +104,7 @@ describe('countReferralsByCategory', () => {
 	});
 
 	it('counts only the matches of a search', async () => {
-		const search = { text: 'pain', notation: 'universal' };
+		const search = { text: 'abscess', notation: 'universal' };
 
 		expect(await countReferralsByCategory(database, { search })).toEqual({ endodontics: 1 });
 	});

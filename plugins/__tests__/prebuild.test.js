@@ -99,6 +99,17 @@ describe('withLegacyStoragePermission', () => {
 	});
 });
 
+describe('withOptionalCamera', () => {
+	it('declares the camera features as not required', async () => {
+		const { manifest } = await readAndroidXml('main/AndroidManifest.xml');
+
+		expect(manifest['uses-feature'].map((feature) => feature.$)).toEqual([
+			{ 'android:name': 'android.hardware.camera', 'android:required': 'false' },
+			{ 'android:name': 'android.hardware.camera.autofocus', 'android:required': 'false' },
+		]);
+	});
+});
+
 describe('withIosBackupExclusion', () => {
 	it('excludes Documents at launch, before React Native starts', () => {
 		expect(readAppDelegate()).toMatch(
