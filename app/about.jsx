@@ -17,12 +17,12 @@ const STATEMENTS = [
 	{
 		icon: 'share',
 		title: 'You choose what to share',
-		text: 'A photo, a summary for a dentist or anything else likewise leaves only when you share it. A calendar entry that you add holds only “Dental appointment”, the time and the provider.',
+		text: 'Photos, summaries and anything else also leave only when you share them. A calendar entry that you add holds only “Dental appointment”, the time and the provider.',
 	},
 	{
 		icon: 'hard-drive',
 		title: 'Keep your own backup',
-		text: 'Your phone’s own backup does not include these records. Use “Back up now” in Settings, and keep the file somewhere safe.',
+		text: 'Your device’s own backup does not include these records. Use “Back up now” in Settings, and keep the file somewhere safe.',
 	},
 ];
 
@@ -50,8 +50,8 @@ export default function AboutRoute() {
 						</View>
 					))}
 				</CardGroup>
-				<Text variant="secondary" className="px-4 text-center">
-					Dentary keeps your own notes. It does not give dental advice.
+				<Text variant="secondary" className="px-4">
+					Dentary is for your own records. It does not give dental advice.
 				</Text>
 			</ScrollContent>
 		</Screen>

@@ -34,7 +34,7 @@ export default function AppointmentsRoute() {
 				)}
 				pagedQuery={appointmentsQuery}
 				ListFooterComponent={
-					<Text variant="secondary" className="px-4 pt-1 text-center">
+					<Text variant="secondary" className="px-4 pt-1">
 						Calendars often sync online, so an entry holds only “Dental appointment”, the time and
 						the provider.
 					</Text>

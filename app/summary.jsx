@@ -1,4 +1,5 @@
 import Screen from '@/components/layout/Screen';
+import ScreenFooter from '@/components/layout/ScreenFooter';
 import ScrollContent from '@/components/layout/ScrollContent';
 import SummaryContentsCard from '@/components/summary/SummaryContentsCard';
 import { Button } from '@/components/ui/button';
@@ -16,7 +17,6 @@ import { getPaperSize } from '@/lib/summary/paper';
 import { formatNotationExample } from '@/lib/toothNotation';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 export default function SummaryRoute() {
 	const paperSize = getPaperSize(useLocale().regionCode);
@@ -62,7 +62,7 @@ export default function SummaryRoute() {
 					</CardGroup>
 				</Section>
 			</ScrollContent>
-			<View className="w-full max-w-readable gap-2.5 self-center px-4 pb-3 pt-2">
+			<ScreenFooter>
 				{errorMessage && <Notice tone="destructive" message={errorMessage} />}
 				<Button
 					icon="share"
@@ -70,7 +70,7 @@ export default function SummaryRoute() {
 					isBusy={isCreating}
 					onPress={() => shareSummary({ notation, includesNotes, includesCosts })}
 				/>
-			</View>
+			</ScreenFooter>
 		</Screen>
 	);
 }

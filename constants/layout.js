@@ -10,3 +10,6 @@ export const COMPACT_TEXT_MAX_SCALE = 1.3;
 
 /** The margin of the summary PDF's pages, in points. */
 export const PRINT_MARGIN = 36;
+
+/** A list row names this many teeth and counts the rest, to leave room for its other details. */
+export const ROW_TOOTH_LABEL_COUNT = 4;

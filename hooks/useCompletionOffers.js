@@ -54,7 +54,7 @@ export function useCompletionOffers() {
 
 		const isConfirmed = await requestConfirmation({
 			title: 'Schedule your next cleaning?',
-			message: `Six months on is ${formatCalendarDate(scheduledDate, locale)}. You can change the date once you have booked.`,
+			message: `It would be due in six months, on ${formatCalendarDate(scheduledDate, locale)}. You can change the date once you have booked.`,
 			actionLabel: 'Schedule cleaning',
 			cancelLabel: 'Not now',
 		});

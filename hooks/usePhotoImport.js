@@ -58,7 +58,7 @@ export function usePhotoImport(onPhotoAdded) {
 				failedCount += 1;
 			}
 		}
-		return { failedCount };
+		return { failedCount, addedCount: uris.length - failedCount };
 	}
 
 	const { mutate, data, isError, isPending } = useMutation({
@@ -77,7 +77,8 @@ export function usePhotoImport(onPhotoAdded) {
 	function getErrorMessage() {
 		if (isError) return 'Could not open the camera or your photos. Try again.';
 		if (!data?.failedCount) return null;
-		return `${formatCount(data.failedCount, 'photo')} could not be added. Any others were kept.`;
+		const nextStep = data.addedCount > 0 ? 'The rest were kept.' : 'Try another.';
+		return `${formatCount(data.failedCount, 'photo')} could not be added. ${nextStep}`;
 	}
 
 	return {

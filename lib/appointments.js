@@ -1,3 +1,4 @@
+import { ROW_TOOTH_LABEL_COUNT } from '@/constants/layout';
 import { REFERRAL_CATEGORY_LABELS } from '@/constants/referrals';
 import { padTwoDigits } from '@/lib/calendarDates';
 import { formatRelativeDay, formatTime } from '@/lib/dateFormats';
@@ -17,7 +18,10 @@ const MINUTES_PER_HOUR = 60;
 export function formatAppointmentTitle({ kind, procedureName, category, toothNumbers }, notation) {
 	const name =
 		kind === 'referral' ? `${REFERRAL_CATEGORY_LABELS[category]} referral` : procedureName;
-	return joinParts([name, toothNumbers.length > 0 && formatToothList(toothNumbers, notation)]);
+	return joinParts([
+		name,
+		toothNumbers.length > 0 && formatToothList(toothNumbers, notation, ROW_TOOTH_LABEL_COUNT),
+	]);
 }
 
 /**

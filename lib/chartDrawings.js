@@ -16,6 +16,7 @@ import {
 	buildBridgeShape,
 	buildMarkShapes,
 	buildToothShapes,
+	getToothPaint,
 } from '@/lib/toothShapes';
 
 const FONT_SIZE = 12;
@@ -90,7 +91,7 @@ function buildNumberShape({ number, status }, notation, fontSize, colors) {
  * @param {object} options
  * @param {Array<{ number: number, status: string, marks: string[] }>} options.chartTeeth
  * @param {object} options.colors Theme colours.
- * @param {string} [options.notation] Omit it for a thumbnail, which has no text.
+ * @param {string} [options.notation] Without it, the drawing has no text.
  * @param {number} [options.scale] Points per view box unit. Text grows to stay legible when small.
  * @param {string} [options.possessive] Whose right and left the side labels name.
  * @returns {{ viewBox: object, shapes: object[] }}
@@ -116,6 +117,21 @@ export function buildChartDrawing({
 			),
 		);
 	}
+	return { viewBox: CHART_VIEW_BOX, shapes };
+}
+
+/**
+ * Draws both arches for a small thumbnail: plain teeth, with outlines heavy enough to survive.
+ * @param {Array<{ number: number, status: string }>} chartTeeth
+ * @param {object} colors Theme colours.
+ * @returns {{ viewBox: object, shapes: object[] }}
+ */
+export function buildThumbnailDrawing(chartTeeth, colors) {
+	const shapes = chartTeeth.map(({ number, status }) => {
+		const { fill } = getToothPaint(status, colors);
+		const stroke = status === 'selected' ? colors.tint : colors.enamelStroke;
+		return { tag: 'path', d: getToothLayout(number).outlinePath, fill, stroke, strokeWidth: 5 };
+	});
 	return { viewBox: CHART_VIEW_BOX, shapes };
 }
 

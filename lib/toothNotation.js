@@ -74,15 +74,20 @@ export function formatToothTitle(toothNumber, notation) {
  * Formats a set of teeth. No teeth is "Whole mouth", and a complete arch is named as such.
  * @param {number[]} toothNumbers Universal numbers in ascending order.
  * @param {'universal' | 'fdi' | 'palmer'} notation
- * @returns {string} For example "#3, #4".
+ * @param {number} [maxLabelCount] Further teeth are only counted, for a list row.
+ * @returns {string} For example "#3, #4", or "#3, #4 +5 more".
  */
-export function formatToothList(toothNumbers, notation) {
+export function formatToothList(toothNumbers, notation, maxLabelCount = TOOTH_NUMBERS.length) {
 	const key = toothNumbers.join();
 	if (key === '') return 'Whole mouth';
 	if (key === TOOTH_NUMBERS.join()) return 'All teeth';
 	if (key === UPPER_TOOTH_NUMBERS.join()) return 'Upper arch';
 	if (key === LOWER_TOOTH_NUMBERS.join()) return 'Lower arch';
-	return toothNumbers.map((toothNumber) => formatToothLabel(toothNumber, notation)).join(', ');
+	const labels = toothNumbers
+		.slice(0, maxLabelCount)
+		.map((toothNumber) => formatToothLabel(toothNumber, notation));
+	const omittedCount = toothNumbers.length - labels.length;
+	return labels.join(', ') + (omittedCount > 0 ? ` +${omittedCount} more` : '');
 }
 
 /**

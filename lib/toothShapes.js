@@ -21,7 +21,13 @@ function createCircle({ x, y }, r, attributes) {
 	return { tag: 'circle', cx: x, cy: y, r, ...attributes };
 }
 
-function getToothPaint(status, colors) {
+/**
+ * Returns a tooth's colours.
+ * @param {string} status A tooth status, or "selected".
+ * @param {object} colors Theme colours.
+ * @returns {{ fill: string, stroke: string }}
+ */
+export function getToothPaint(status, colors) {
 	if (status === 'missing') return { fill: colors.border, stroke: colors.mutedForeground };
 	if (status === 'pending') return { fill: colors.pendingFill, stroke: colors.pendingStroke };
 	if (status === 'selected') return { fill: colors.primary, stroke: colors.primaryForeground };

@@ -1,7 +1,7 @@
 import ChartScreen from '@/components/chart/ChartScreen';
 import ListDetailTab from '@/components/layout/ListDetailTab';
+import PanePlaceholder from '@/components/layout/PanePlaceholder';
 import ToothDetail from '@/components/teeth/ToothDetail';
-import { EmptyState } from '@/components/ui/empty-state';
 
 export default function ChartTab() {
 	return (
@@ -10,10 +10,10 @@ export default function ChartTab() {
 			List={ChartScreen}
 			Detail={ToothDetail}
 			placeholder={
-				<EmptyState
+				<PanePlaceholder
 					icon="tooth"
 					title="No tooth selected"
-					message="Tap a tooth on the chart to see its treatments, referrals and photos."
+					message="Tap a tooth to see its treatments, referrals and photos here."
 				/>
 			}
 		/>

@@ -1,7 +1,7 @@
 import ListDetailTab from '@/components/layout/ListDetailTab';
+import PanePlaceholder from '@/components/layout/PanePlaceholder';
 import ReferralDetail from '@/components/referrals/ReferralDetail';
 import ReferralsScreen from '@/components/referrals/ReferralsScreen';
-import { EmptyState } from '@/components/ui/empty-state';
 
 export default function ReferralsTab() {
 	return (
@@ -10,10 +10,10 @@ export default function ReferralsTab() {
 			List={ReferralsScreen}
 			Detail={ReferralDetail}
 			placeholder={
-				<EmptyState
+				<PanePlaceholder
 					icon="send"
 					title="No referral selected"
-					message="Choose a referral from the list to see its details and photos here."
+					message="The referral that you open or add appears here."
 				/>
 			}
 		/>

@@ -1,7 +1,7 @@
 import ListDetailTab from '@/components/layout/ListDetailTab';
+import PanePlaceholder from '@/components/layout/PanePlaceholder';
 import TreatmentDetail from '@/components/treatments/TreatmentDetail';
 import TreatmentsScreen from '@/components/treatments/TreatmentsScreen';
-import { EmptyState } from '@/components/ui/empty-state';
 
 export default function TreatmentsTab() {
 	return (
@@ -10,10 +10,10 @@ export default function TreatmentsTab() {
 			List={TreatmentsScreen}
 			Detail={TreatmentDetail}
 			placeholder={
-				<EmptyState
+				<PanePlaceholder
 					icon="clipboard"
 					title="No treatment selected"
-					message="Choose a treatment from the list to see or change it here."
+					message="The treatment that you open or add appears here."
 				/>
 			}
 		/>

@@ -29,7 +29,7 @@ export default function BackupCard() {
 					onPress={() => startFlow(runRestoreFlow)}
 				/>
 				<Text variant="secondary" className="pt-1">
-					Your phone’s own backup does not include these records, so keep a backup file somewhere
+					Your device’s own backup does not include these records, so keep a backup file somewhere
 					safe.
 				</Text>
 			</Card>

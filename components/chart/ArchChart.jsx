@@ -3,12 +3,13 @@ import { useTheme } from '@/context/ThemeContext';
 import { useToothNotation } from '@/context/ToothNotationContext';
 import { buildChartDrawing } from '@/lib/chartDrawings';
 import { CHART_VIEW_BOX, findNearestTooth, getToothLayout } from '@/lib/chartGeometry';
+import { mergeClasses } from '@/lib/classNames';
 import { useRef, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 // In view box units. At this size no two tooth buttons overlap.
 const TOOTH_BUTTON_SIZE = 20;
-const HIGHLIGHT_SIZE = 54;
+const HIGHLIGHT_SIZE = 58;
 
 function getSquareStyle(toothNumber, size, scale) {
 	const { center } = getToothLayout(toothNumber);
@@ -69,7 +70,10 @@ export default function ArchChart({
 			</Pressable>
 			{Boolean(highlightedToothNumber) && (
 				<View
-					className="pointer-events-none absolute rounded-full border-2 border-tint bg-tint/20"
+					className={mergeClasses(
+						'pointer-events-none absolute rounded-full border-2 border-tint',
+						pressedToothNumber && 'bg-tint/20',
+					)}
 					style={getSquareStyle(highlightedToothNumber, HIGHLIGHT_SIZE, scale)}
 				/>
 			)}

@@ -6,7 +6,11 @@ import { buildLegendDrawing } from '@/lib/chartDrawings';
 import { listMarksInUse } from '@/lib/toothStatus';
 import { View } from 'react-native';
 
-const ENTRY_LABELS = { ...TOOTH_STATUS_LABELS, ...TOOTH_MARK_LABELS };
+const ENTRY_LABELS = {
+	...TOOTH_STATUS_LABELS,
+	...TOOTH_MARK_LABELS,
+	pending_work: 'Missing, with work pending',
+};
 
 /** Explains the four statuses, and the marks that the chart shows. */
 export default function StatusLegend({ chartTeeth }) {

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { useTheme } from '@/context/ThemeContext';
 import { useToothNotation } from '@/context/ToothNotationContext';
 import { useChartTeeth } from '@/hooks/useTeeth';
-import { buildChartDrawing } from '@/lib/chartDrawings';
+import { buildThumbnailDrawing } from '@/lib/chartDrawings';
 import { formatToothList, formatToothTitle } from '@/lib/toothNotation';
 import { buildPickerTeeth } from '@/lib/toothStatus';
 import { useState } from 'react';
@@ -35,7 +35,7 @@ export default function TeethField({ label, emptyText }) {
 				onPress={() => setIsOpen(true)}
 				className="flex-row items-center gap-2 rounded-lg border border-border bg-card py-1.5 pl-2 pr-3.5 active:opacity-60"
 			>
-				<Drawing drawing={buildChartDrawing({ chartTeeth: pickerTeeth, colors })} height={86} />
+				<Drawing drawing={buildThumbnailDrawing(pickerTeeth, colors)} height={86} />
 				<View className="flex-1">
 					<Text className="font-inter-medium">{selectionText}</Text>
 					<Text variant="secondary">

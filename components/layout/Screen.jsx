@@ -20,7 +20,7 @@ export default function Screen({ title, onBack, leading, trailing, children }) {
 			className="flex-1"
 			style={{ paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom }}
 		>
-			<View className="min-h-[52px] flex-row items-center px-2">
+			<View className="min-h-[52px] w-full max-w-readable flex-row items-center self-center px-2">
 				<View className="min-w-11 flex-1 flex-row">
 					{onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
 					{leading}

@@ -15,7 +15,7 @@ export default function SplitView({ list, detail, placeholder }) {
 			{list && (
 				<View
 					aria-hidden={!isWide && Boolean(detail)}
-					className={isWide ? 'w-[44%] min-w-[340px] border-r border-border' : narrowListClasses}
+					className={isWide ? 'w-[44%] min-w-[370px] border-r border-border' : narrowListClasses}
 				>
 					{list}
 				</View>

@@ -19,6 +19,7 @@ const PRECISION_LABELS = { day: 'Exact day', month: 'Month', year: 'Year' };
  */
 export default function DateSheet({
 	title,
+	subtitle,
 	initialDate,
 	isApproximateAllowed = false,
 	schema,
@@ -51,14 +52,15 @@ export default function DateSheet({
 					label={confirmLabel}
 					isBusy={isBusy}
 					className="min-w-28 shrink"
-					onPress={() => !validationMessage && onConfirm(date)}
+					disabled={Boolean(validationMessage)}
+					onPress={() => onConfirm(date)}
 				/>
 			</View>
 		</>
 	);
 
 	return (
-		<Sheet title={title} footer={footer} onClose={onClose}>
+		<Sheet title={title} subtitle={subtitle} footer={footer} onClose={onClose}>
 			{isApproximateAllowed && (
 				<SegmentedControl
 					label="How exactly do you know the date?"

@@ -35,6 +35,7 @@ export default function ProviderSheet({
 						<RadioRow
 							key={id}
 							title={name}
+							maxLineCount={2}
 							description={joinParts([specialty, practice])}
 							isChecked={id === providerId}
 							onPress={() => onSelect(id)}

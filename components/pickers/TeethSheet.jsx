@@ -38,7 +38,7 @@ export default function TeethSheet({ title, pickerTeeth, toothNumbers, onChange,
 
 	return (
 		<Sheet title={title} footer={<Button label="Done" onPress={onClose} />} onClose={onClose}>
-			<View className="flex-row flex-wrap justify-center gap-x-2">
+			<View className="-mx-5 flex-row flex-wrap justify-center gap-x-2">
 				<Chip label="Upper arch" onPress={() => toggleTeeth(UPPER_TOOTH_NUMBERS)} />
 				<Chip label="Lower arch" onPress={() => toggleTeeth(LOWER_TOOTH_NUMBERS)} />
 				<Chip label="Clear" onPress={() => onChange([])} />

@@ -45,6 +45,7 @@ export default function ProviderRow({ provider, onSelect }) {
 					<ActionRow
 						icon="phone"
 						title={phone}
+						maxLineCount={2}
 						aria-label={`Call ${phone}`}
 						onPress={callProvider}
 					/>

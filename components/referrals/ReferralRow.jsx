@@ -2,6 +2,7 @@ import { Badge } from '@/components/ui/badge';
 import { PressableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { ROW_TOOTH_LABEL_COUNT } from '@/constants/layout';
 import { REFERRAL_STATUS_LABELS } from '@/constants/referrals';
 import { useToothNotation } from '@/context/ToothNotationContext';
 import { useLocale } from '@/hooks/useLocale';
@@ -23,7 +24,7 @@ export default function ReferralRow({ referral, isSelected, onSelect }) {
 	const statusLabel = REFERRAL_STATUS_LABELS[status];
 	const dateLine = joinParts([
 		formatCalendarDate(referral.referralDate, useLocale()),
-		toothNumbers.length > 0 && formatToothList(toothNumbers, notation),
+		toothNumbers.length > 0 && formatToothList(toothNumbers, notation, ROW_TOOTH_LABEL_COUNT),
 	]);
 	const photosText = photoCount > 0 && formatCount(photoCount, 'photo');
 

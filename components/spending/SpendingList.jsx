@@ -38,7 +38,7 @@ export default function SpendingList({ spending, currencyCode, children }) {
 					currencyCode={currencyCode}
 					lines={[
 						{
-							label: formatCount(planned.treatmentCount, 'pending treatment'),
+							label: `${formatCount(planned.treatmentCount, 'pending treatment')} with a cost`,
 							cents: planned.costCents,
 						},
 					]}
@@ -62,7 +62,7 @@ export default function SpendingList({ spending, currencyCode, children }) {
 			)}
 			ListHeaderComponent={header}
 			ListFooterComponent={
-				<Text variant="secondary" className="px-4 pt-2.5 text-center">
+				<Text variant="secondary" className="px-4 pt-2.5">
 					Cancelled work and treatments with no cost are not counted.
 				</Text>
 			}

@@ -1,22 +1,25 @@
 import QueryContent from '@/components/layout/QueryContent';
 import ReadableColumn from '@/components/layout/ReadableColumn';
 import Screen from '@/components/layout/Screen';
+import ScreenFooter from '@/components/layout/ScreenFooter';
 import ToothRecords from '@/components/teeth/ToothRecords';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { NEW_RECORD_ID } from '@/constants/routes';
 import { TOOTH_NUMBERS } from '@/constants/teeth';
 import { useDetailHost } from '@/context/DetailHostContext';
+import { useToothNotation } from '@/context/ToothNotationContext';
 import { useToothPhotos } from '@/hooks/usePhotos';
 import { useReferrals } from '@/hooks/useReferrals';
 import { useChartTooth } from '@/hooks/useTeeth';
 import { useCompletedTreatments, usePendingTreatments } from '@/hooks/useTreatments';
 import { getRecordHref } from '@/lib/routes';
+import { formatToothLabel } from '@/lib/toothNotation';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 
 export default function ToothScreen({ toothNumber }) {
 	const { closeDetail, selectRecord, isBesideList } = useDetailHost();
+	const notation = useToothNotation();
 	const toothQuery = useChartTooth(toothNumber);
 	const queries = {
 		pending: usePendingTreatments({ toothNumber }),
@@ -37,7 +40,7 @@ export default function ToothScreen({ toothNumber }) {
 
 	return (
 		<Screen
-			title="Tooth"
+			title={`Tooth ${formatToothLabel(toothNumber, notation)}`}
 			onBack={isBesideList ? undefined : closeDetail}
 			leading={
 				isBesideList && <IconButton icon="x" label="Close" variant="filled" onPress={closeDetail} />
@@ -50,15 +53,13 @@ export default function ToothScreen({ toothNumber }) {
 			}
 		>
 			<ReadableColumn>
-				<View className="flex-1">
-					<QueryContent queries={[toothQuery, ...Object.values(queries)]}>
-						{(tooth) => <ToothRecords tooth={tooth} queries={queries} />}
-					</QueryContent>
-				</View>
-				<View className="px-4 pb-3 pt-2">
-					<Button label="Add treatment" icon="plus" onPress={addTreatment} />
-				</View>
+				<QueryContent queries={[toothQuery, ...Object.values(queries)]}>
+					{(tooth) => <ToothRecords tooth={tooth} queries={queries} />}
+				</QueryContent>
 			</ReadableColumn>
+			<ScreenFooter>
+				<Button label="Add treatment" icon="plus" onPress={addTreatment} />
+			</ScreenFooter>
 		</Screen>
 	);
 }

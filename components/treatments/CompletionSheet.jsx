@@ -1,13 +1,17 @@
 import DateSheet from '@/components/pickers/DateSheet';
 import { SAVE_FAILED_MESSAGE } from '@/constants/messages';
 import { useToday } from '@/context/TodayContext';
+import { useToothNotation } from '@/context/ToothNotationContext';
 import { useCompletionOffers } from '@/hooks/useCompletionOffers';
 import { useCompleteTreatment } from '@/hooks/useTreatments';
+import { joinParts } from '@/lib/text';
+import { formatToothList } from '@/lib/toothNotation';
 import { createPastDateInput } from '@/schemas/formFields';
 
 /** Asks when a pending treatment was completed, and completes it. */
 export default function CompletionSheet({ treatment, onClose }) {
 	const today = useToday();
+	const teethText = formatToothList(treatment.toothNumbers, useToothNotation());
 	const { mutate: completeTreatment, isPending, isError } = useCompleteTreatment();
 	const offerNextSteps = useCompletionOffers();
 
@@ -23,7 +27,8 @@ export default function CompletionSheet({ treatment, onClose }) {
 
 	return (
 		<DateSheet
-			title={`When was “${treatment.procedureName}” completed?`}
+			title="When was it completed?"
+			subtitle={joinParts([treatment.procedureName, teethText])}
 			isApproximateAllowed
 			schema={createPastDateInput(today)}
 			confirmLabel="Mark completed"

@@ -74,7 +74,10 @@ export default function TimelineRow({ treatment, isFirst, isLast, isSelected, on
 			>
 				<TimelineRail isFirst={isFirst} isLast={isLast} isCancelled={isCancelled} />
 				<View className="flex-1">
-					<Text variant="secondary">{dateText}</Text>
+					<View className="flex-row flex-wrap items-center gap-x-1.5">
+						<Text variant="secondary">{dateText}</Text>
+						{isCancelled && <Badge label="Cancelled" />}
+					</View>
 					<Text
 						variant="title"
 						numberOfLines={2}
@@ -86,7 +89,6 @@ export default function TimelineRow({ treatment, isFirst, isLast, isSelected, on
 						{details}
 					</Text>
 				</View>
-				{isCancelled && <Badge label="Cancelled" />}
 				<Icon name="chevron-right" size={18} color="mutedForeground" />
 			</Pressable>
 		</View>

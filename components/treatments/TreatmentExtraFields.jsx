@@ -1,7 +1,7 @@
 import PhotosField from '@/components/forms/PhotosField';
 import PickerField from '@/components/forms/PickerField';
-import TextField from '@/components/forms/TextField';
 import CurrencySheet from '@/components/pickers/CurrencySheet';
+import AmountField from '@/components/treatments/AmountField';
 import { CardGroup } from '@/components/ui/card';
 import { ActionRow } from '@/components/ui/row';
 import { useLocale } from '@/hooks/useLocale';
@@ -42,11 +42,10 @@ export default function TreatmentExtraFields() {
 					<CurrencySheet currencyCode={value} onSelect={chooseValue} onClose={closeSheet} />
 				)}
 			/>
-			<TextField
+			<AmountField
 				name="reimbursedAmount"
 				label="Reimbursed"
 				hint="The part of the cost that insurance paid back."
-				inputMode="decimal"
 			/>
 		</>
 	);

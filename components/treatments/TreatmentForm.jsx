@@ -4,6 +4,7 @@ import FormScreen from '@/components/forms/FormScreen';
 import ProviderField from '@/components/forms/ProviderField';
 import TeethField from '@/components/forms/TeethField';
 import TextField from '@/components/forms/TextField';
+import AmountField from '@/components/treatments/AmountField';
 import TreatmentExtraFields from '@/components/treatments/TreatmentExtraFields';
 import TreatmentScheduleFields from '@/components/treatments/TreatmentScheduleFields';
 import { ChipGroup } from '@/components/ui/chip';
@@ -52,12 +53,7 @@ export default function TreatmentForm({ treatment, deletion }) {
 			<TeethField label="Teeth" emptyText="Whole mouth" />
 			<ProviderField name="providerId" label="Provider" />
 			<TreatmentScheduleFields />
-			<TextField
-				name="cost"
-				label="Cost"
-				inputMode="decimal"
-				dependentNames={['reimbursedAmount']}
-			/>
+			<AmountField name="cost" label="Cost" dependentNames={['reimbursedAmount']} />
 			<TextField name="notes" label="Notes" multiline />
 			<TreatmentExtraFields />
 			{treatment.id && (

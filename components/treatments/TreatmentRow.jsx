@@ -3,6 +3,7 @@ import { PressableCard } from '@/components/ui/card';
 import { DateTile } from '@/components/ui/date-tile';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { ROW_TOOTH_LABEL_COUNT } from '@/constants/layout';
 import { useToday } from '@/context/TodayContext';
 import { useToothNotation } from '@/context/ToothNotationContext';
 import { useLocale } from '@/hooks/useLocale';
@@ -29,7 +30,11 @@ export default function TreatmentRow({ treatment, isSelected, onSelect, onComple
 	const { id, procedureName, status, costCents } = treatment;
 	const locale = useLocale();
 	const badge = getBadge(treatment, useToday());
-	const teethText = formatToothList(treatment.toothNumbers, useToothNotation());
+	const teethText = formatToothList(
+		treatment.toothNumbers,
+		useToothNotation(),
+		ROW_TOOTH_LABEL_COUNT,
+	);
 	const isPending = status === 'pending';
 	const date = isPending ? treatment.scheduledDate : treatment.historyDate;
 	const time = isPending ? treatment.scheduledTime : null;

@@ -23,6 +23,7 @@ export function Input({ hasError = false, className, ...props }) {
 			className={mergeClasses(
 				getFrameClasses(hasError),
 				'px-3.5 py-3 font-inter text-[16px] text-foreground placeholder:text-muted-foreground',
+				hasError ? 'focus:border-destructive' : 'focus:border-tint',
 				props.multiline && 'min-h-28',
 				className,
 			)}
@@ -74,7 +75,10 @@ export function PickerButton({ label, text, placeholder, icon, hasError, onPress
 				className="flex-1 flex-row items-center gap-2.5 px-3.5 py-3 active:opacity-60"
 			>
 				{icon && <Icon name={icon} size={18} />}
-				<Text className={mergeClasses('flex-1', !text && 'text-muted-foreground')}>
+				<Text
+					numberOfLines={2}
+					className={mergeClasses('flex-1', !text && 'text-muted-foreground')}
+				>
 					{text || placeholder}
 				</Text>
 				{!isClearable && <Icon name="chevron-down" size={18} color="mutedForeground" />}

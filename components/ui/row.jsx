@@ -7,7 +7,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 const SWITCH_TRAVEL = 20;
 
-function Row({ icon, title, description, isDestructive, children, ...props }) {
+function Row({ icon, title, description, isDestructive, maxLineCount, children, ...props }) {
 	return (
 		<Pressable
 			aria-label={joinParts([title, description], ', ')}
@@ -16,8 +16,14 @@ function Row({ icon, title, description, isDestructive, children, ...props }) {
 		>
 			{icon && <Icon name={icon} color={isDestructive ? 'destructive' : 'tint'} />}
 			<View className="flex-1">
-				<Text className={isDestructive ? 'text-destructive' : ''}>{title}</Text>
-				{Boolean(description) && <Text variant="secondary">{description}</Text>}
+				<Text numberOfLines={maxLineCount} className={isDestructive ? 'text-destructive' : ''}>
+					{title}
+				</Text>
+				{Boolean(description) && (
+					<Text variant="secondary" numberOfLines={maxLineCount}>
+						{description}
+					</Text>
+				)}
 			</View>
 			{children}
 		</Pressable>

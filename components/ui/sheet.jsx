@@ -18,7 +18,7 @@ const FRAME_STYLE = { width: '100%', maxWidth: 480, alignSelf: 'center', flexShr
  * `children` scroll above a fixed `footer`. Both render in the root portal host, outside the
  * caller's form and route contexts, and unmount while the app is locked.
  */
-export function Sheet({ title, footer, onClose, children }) {
+export function Sheet({ title, subtitle, footer, onClose, children }) {
 	const isLocked = useIsLocked();
 	const isWide = useIsWideLayout();
 	const insets = useSafeAreaInsets();
@@ -56,6 +56,11 @@ export function Sheet({ title, footer, onClose, children }) {
 											{title}
 										</Text>
 									</DialogPrimitive.Title>
+									{subtitle && (
+										<Text variant="secondary" numberOfLines={1}>
+											{subtitle}
+										</Text>
+									)}
 								</View>
 								<IconButton icon="x" label="Dismiss" variant="filled" onPress={handleClose} />
 							</View>

@@ -4,7 +4,7 @@ const ROW_KEYS = [1, 2, 3, 4];
 
 function SkeletonRows({ children }) {
 	return (
-		<View accessible role="progressbar" aria-label="Loading" className="gap-2.5 p-4">
+		<View accessible role="progressbar" aria-label="Loading" className="gap-2.5 px-4 pt-1">
 			{ROW_KEYS.map((key) => (
 				<View key={key}>{children}</View>
 			))}

@@ -1,6 +1,6 @@
 import { mergeClasses } from '@/lib/classNames';
 import { cva } from 'class-variance-authority';
-import { Text as NativeText } from 'react-native';
+import { PixelRatio, Text as NativeText } from 'react-native';
 
 const getTextClasses = cva('font-inter text-foreground', {
 	variants: {
@@ -19,6 +19,17 @@ const getTextClasses = cva('font-inter text-foreground', {
 	defaultVariants: { variant: 'body' },
 });
 
-export function Text({ variant, className, ...props }) {
-	return <NativeText className={mergeClasses(getTextClasses({ variant }), className)} {...props} />;
+// Larger system text needs more lines for the same words. A single line is a deliberate limit.
+function scaleLineCount(lineCount) {
+	return lineCount > 1 ? Math.ceil(lineCount * Math.max(1, PixelRatio.getFontScale())) : lineCount;
+}
+
+export function Text({ variant, className, numberOfLines, ...props }) {
+	return (
+		<NativeText
+			className={mergeClasses(getTextClasses({ variant }), className)}
+			numberOfLines={scaleLineCount(numberOfLines)}
+			{...props}
+		/>
+	);
 }

@@ -1,6 +1,6 @@
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { TAB_BAR_HEIGHT } from '@/constants/layout';
+import { ADD_BUTTON_CLEARANCE, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { mergeClasses } from '@/lib/classNames';
 import { View } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
@@ -15,7 +15,7 @@ const FRAME_STYLE = {
 };
 
 export function Toast({ message, isError }) {
-	const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + 26;
+	const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + ADD_BUTTON_CLEARANCE - 8;
 
 	return (
 		<Animated.View entering={FadeInDown} exiting={FadeOut} style={[FRAME_STYLE, { bottom }]}>

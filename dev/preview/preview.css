@@ -6,3 +6,9 @@
 	display: flex !important;
 	visibility: hidden;
 }
+
+/* The app marks the focused field itself, as on a phone. */
+input:focus,
+textarea:focus {
+	outline: none;
+}

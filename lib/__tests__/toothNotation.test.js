@@ -80,6 +80,10 @@ describe('formatToothList', () => {
 		expect(formatToothList([3, 4], 'palmer')).toBe('UR6, UR5');
 	});
 
+	it('counts the teeth beyond maxLabelCount', () => {
+		expect(formatToothList([1, 2, 3, 4], 'universal', 2)).toBe('#1, #2 +2 more');
+	});
+
 	it('names a complete arch', () => {
 		const toothNumbers = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 15, 16];
 

@@ -25,7 +25,7 @@ for (const { locale, day, time, money } of LOCALE_CASES) {
 
 		test('formats a cost', async ({ page }) => {
 			await clickControls(page, ['Filling', 'radio'], ['Completed', 'radio'], 'Done');
-			await fillInput(page, 'Cost', '1234,5');
+			await fillInput(page, /^Cost/, '1234,5');
 			await clickControls(page, 'Save', ['Treatments', 'tab'], ['History', 'radio']);
 
 			await expect(page.getByText(money)).toBeVisible();

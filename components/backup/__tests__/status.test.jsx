@@ -14,7 +14,7 @@ function advanceDays({ appState, clock }, dayCount) {
 }
 
 describe('the backup card', () => {
-	it('says that the phone’s own backup leaves the records out', async () => {
+	it('says that the device’s own backup leaves the records out', async () => {
 		await renderSettings();
 
 		expect(screen.getByText(/own backup does not include these records/)).toBeOnTheScreen();

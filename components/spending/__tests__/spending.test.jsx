@@ -46,7 +46,9 @@ it('shows the planned cost of pending work, without cancelled work', async () =>
 		{ costCents: 50000, status: 'cancelled' },
 	]);
 
-	expect(screen.getByLabelText('Planned, 2 pending treatments $300.00')).toBeOnTheScreen();
+	expect(
+		screen.getByLabelText('Planned, 2 pending treatments with a cost $300.00'),
+	).toBeOnTheScreen();
 });
 
 it("starts with the device's currency alone", async () => {

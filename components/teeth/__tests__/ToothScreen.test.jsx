@@ -153,9 +153,9 @@ describe('the whole story of a tooth', () => {
 	}
 
 	async function enterImplantDetails() {
-		await enterText('Cost', '2,400');
+		await enterText(/^Cost/, '2,400');
 		await pressControl(/^More details/);
-		await enterText('Reimbursed', '900');
+		await enterText(/^Reimbursed/, '900');
 		await pressControl('Add photo');
 		await pressControl('Take a photo');
 	}

@@ -135,7 +135,7 @@ describe('costs', () => {
 	it('names the cause of an invalid cost', async () => {
 		await renderEditForm();
 
-		await enterText('Cost', '-5');
+		await enterText(/^Cost/, '-5');
 		await pressControl('Save');
 
 		expect(screen.getByText('The amount cannot be negative.')).toBeOnTheScreen();
@@ -148,7 +148,7 @@ describe('costs', () => {
 		await pressControl(/^Currency,/);
 		await enterText('Search all currencies', 'forint');
 		await chooseOption('HUF · Hungarian Forint');
-		await enterText('Reimbursed', '86,40');
+		await enterText(/^Reimbursed/, '86,40');
 		await pressControl('Save');
 
 		const expectedFields = { currencyCode: 'HUF', reimbursedCents: 8640 };
@@ -158,11 +158,11 @@ describe('costs', () => {
 	it('clears the reimbursement error once the cost is entered', async () => {
 		await renderEditForm();
 		await pressControl(/^More details/);
-		await enterText('Reimbursed', '10');
+		await enterText(/^Reimbursed/, '10');
 		await pressControl('Save');
 		expect(screen.getByText('Enter the cost first.')).toBeOnTheScreen();
 
-		await enterText('Cost', '50');
+		await enterText(/^Cost/, '50');
 
 		expect(screen.queryByText('Enter the cost first.')).toBeNull();
 	});
@@ -170,7 +170,7 @@ describe('costs', () => {
 	it('shows the extra fields at once when one has a value', async () => {
 		await renderEditForm({ costCents: 50000, reimbursedCents: 1000 });
 
-		expect(getInput('Reimbursed')).toHaveDisplayValue('10.00');
+		expect(getInput(/^Reimbursed/)).toHaveDisplayValue('10.00');
 	});
 });
 

@@ -88,7 +88,7 @@ describe('native styles', () => {
 	it('colours a placeholder', async () => {
 		await renderDarkApp('/treatment/new');
 
-		expect(getInput('Cost').props.placeholderTextColor).toBe('rgba(168, 168, 175, 1)');
+		expect(getInput(/^Cost/).props.placeholderTextColor).toBe('rgba(168, 168, 175, 1)');
 	});
 
 	it('themes a sheet in the portal host', async () => {

@@ -94,7 +94,7 @@ export const FORM_SCENES = [
 		name: 'form-more-details',
 		path: '/treatment/new',
 		controls: [/^More details/],
-		run: revealControl('Reimbursed', 'textbox'),
+		run: revealControl(/^Reimbursed/, 'textbox'),
 	},
 	{ name: 'picker-teeth', path: '/treatment/new?tooth=3', controls: [/^Teeth,/] },
 	{
@@ -132,7 +132,7 @@ export const REFERRAL_SCENES = [
 	{
 		name: 'referral-booked',
 		path: '/referral/new',
-		controls: [/^Appointment date/, 'Done'],
+		controls: [/^Appointment date/, 'Done', /^Appointment time/, 'Done'],
 		run: revealControl('Notes', 'textbox'),
 	},
 	{ name: 'photo-source', path: '/referral/new', controls: ['Add photo'] },
@@ -145,12 +145,14 @@ export const REFERRAL_SCENES = [
 	{
 		name: 'photo-failed',
 		path: '/referral/new',
-		run: (page) =>
-			chooseFilesThrough(page, ['Add photo', 'Take a photo'], {
+		async run(page) {
+			await chooseFilesThrough(page, ['Add photo', 'Take a photo'], {
 				name: 'damaged.jpg',
 				mimeType: 'image/jpeg',
 				buffer: Buffer.from('not an image'),
-			}),
+			});
+			await page.getByText('could not be added').scrollIntoViewIfNeeded();
+		},
 	},
 	{ name: 'photo-viewer', path: '/referrals', controls: [REFERRAL_ROW, 'Photo 2 of 2'] },
 	{

@@ -70,6 +70,8 @@ export const SETTINGS_SCENES = [
 			await page.getByRole('textbox', { name: 'Name' }).fill('Riverside Dental');
 			await clickControls(page, 'Save', 'Back');
 			await page.evaluate(() => window.preview.simulateBackground(31 * 24 * 60 * 60));
+			await page.getByTestId('toast').waitFor({ state: 'detached' });
+			await page.getByText('No backup yet').scrollIntoViewIfNeeded();
 		},
 	},
 	{
