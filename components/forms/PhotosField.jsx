@@ -59,7 +59,7 @@ export default function PhotosField({ hint }) {
 		confirmDelete(index);
 	}
 
-	function chooseSource(source) {
+	function importFromSource(source) {
 		setIsSourceSheetOpen(false);
 		importPhotos(source, remainingCount);
 	}
@@ -91,7 +91,7 @@ export default function PhotosField({ hint }) {
 			{isSourceSheetOpen && (
 				<PhotoSourceSheet
 					remainingCount={remainingCount}
-					onChoose={chooseSource}
+					onChoose={importFromSource}
 					onClose={() => setIsSourceSheetOpen(false)}
 				/>
 			)}

@@ -1,48 +1,43 @@
-import { openPreview, restartPreview } from '@/dev/browser/previewPage';
+import {
+	chooseFilesThrough,
+	clickControls,
+	openPreview,
+	restartPreview,
+} from '@/dev/browser/previewPage';
 import { expect, test } from '@playwright/test';
 
-function pressButton(page, name) {
-	return page.getByRole('button', { name }).click();
-}
-
-async function downloadBackup(page) {
+async function saveBackupFile(page) {
 	const downloadEvent = page.waitForEvent('download');
-	await pressButton(page, 'Back up now');
+	await clickControls(page, 'Back up now');
 	const download = await downloadEvent;
-	await pressButton(page, 'Yes, it was saved');
+	await clickControls(page, 'Yes, it was saved');
 	return download;
-}
-
-async function chooseBackupFile(page, filePath) {
-	const chooserEvent = page.waitForEvent('filechooser');
-	await pressButton(page, 'Restore from file');
-	await (await chooserEvent).setFiles(filePath);
 }
 
 test.beforeEach(({ page }) => openPreview(page, { sampleName: 'typical', path: '/settings' }));
 
 test('a backup downloads under a dated name', async ({ page }) => {
-	const download = await downloadBackup(page);
+	const download = await saveBackupFile(page);
 
 	expect(download.suggestedFilename()).toMatch(/^Dentary-\d{4}-\d\d-\d\d-\d{6}\.dentalbackup$/);
 	await expect(page.getByText('Last backup today')).toBeVisible();
 });
 
 test('a downloaded backup restores erased records with their photos', async ({ page }) => {
-	const download = await downloadBackup(page);
-	await pressButton(page, 'Erase all data');
+	const download = await saveBackupFile(page);
+	await clickControls(page, 'Erase all data');
 	await page.getByLabel('Type ERASE to confirm').pressSequentially('erase');
-	await pressButton(page, 'Erase everything');
+	await clickControls(page, 'Erase everything');
 	await expect(page.getByText('All data erased')).toBeVisible();
 
-	await chooseBackupFile(page, await download.path());
+	await chooseFilesThrough(page, ['Restore from file'], await download.path());
 	await expect(page.getByLabel('Photos, 0 now, 9 in the backup')).toBeVisible();
 	await page.getByLabel('Type RESTORE to confirm').pressSequentially('restore');
-	await pressButton(page, 'Restore backup');
+	await clickControls(page, 'Restore backup');
 	await expect(page.getByText('Backup restored')).toBeVisible();
 
 	await restartPreview(page, '/referrals');
-	await pressButton(page, /^Northgate Endodontics.*2 photos$/);
+	await clickControls(page, /^Northgate Endodontics.*2 photos$/);
 	const photo = page.getByRole('button', { name: 'Photo 2 of 2' });
 	await photo.scrollIntoViewIfNeeded();
 	await expect
