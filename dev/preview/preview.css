@@ -12,3 +12,8 @@ input:focus,
 textarea:focus {
 	outline: none;
 }
+
+/* The CSS minifier turns Tailwind's default grey placeholder into the colour of an empty field. */
+body :is(input, textarea):placeholder-shown {
+	color: rgb(var(--muted-foreground));
+}
