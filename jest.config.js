@@ -41,7 +41,7 @@ function createProject(platform, ignoredPatterns) {
 module.exports = {
 	testTimeout: 60_000,
 	// Each screen suite loads the whole app, so a worker that is never restarted grows by gigabytes.
-	workerIdleMemoryLimit: '1GB',
+	workerIdleMemoryLimit: '400MB',
 	projects: [
 		createProject('ios', ['\\.android\\.test\\.']),
 		createProject(
